@@ -1,0 +1,10 @@
+export interface Device {
+  /** BCP 47 tag used to format dates and numbers. */
+  readonly locale: string;
+  /** Returns the operating system's id for this installation, which can change after an update. */
+  getUniqueId(): Promise<string>;
+  /** Opens this app's page in the system settings. */
+  openAppSettings(): Promise<void>;
+  /** Calls `listener` each time the app returns to the foreground. Returns an unsubscribe function. */
+  subscribeToForeground(listener: () => void): () => void;
+}

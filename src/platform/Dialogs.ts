@@ -1,0 +1,18 @@
+export interface DialogAction<Value extends string> {
+  value: Value;
+  label: string;
+  isDestructive?: boolean;
+}
+
+export interface DialogRequest<Value extends string> {
+  title: string;
+  message?: string;
+  /** At most two, since Android shows three buttons including the cancel button. */
+  actions: DialogAction<Value>[];
+  cancelLabel: string;
+}
+
+export interface Dialogs {
+  /** Resolves to the `value` of the chosen action, or to null if the user cancels. */
+  showDialog<Value extends string>(request: DialogRequest<Value>): Promise<Value | null>;
+}
