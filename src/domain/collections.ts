@@ -1,0 +1,41 @@
+import { createTimestamps } from './fieldGroups';
+import { createRandomId } from './ids';
+import type { Journal } from './journal';
+import type { Collection } from './records';
+import { getRole, type RoleSource } from './roles';
+import { compareStrings, normalizeWhitespace } from './text';
+
+export const DEFAULT_COLLECTION_NAME = 'My games';
+
+export function createCollectionRecord(
+  { name, ownerUserId, isDefault }: Pick<Collection, 'name' | 'ownerUserId' | 'isDefault'>,
+  time: number,
+): Collection {
+  return {
+    id: createRandomId(),
+    name: normalizeWhitespace(name),
+    ownerUserId,
+    isShared: false,
+    isDefault,
+    createdAt: new Date(time).toISOString(),
+    deletedAt: null,
+    ...createTimestamps('collection', time),
+  };
+}
+
+/** Returns the undeleted collections, oldest first. */
+export function listCollections(journal: Pick<Journal, 'collections'>): Collection[] {
+  return [...journal.collections.values()]
+    .filter(collection => collection.deletedAt === null)
+    .sort(
+      (left, right) =>
+        compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id),
+    );
+}
+
+/** Returns the user's own default collection, which exists from their first save. */
+export function findDefaultCollection(journal: RoleSource): Collection | undefined {
+  return listCollections(journal).find(
+    collection => collection.isDefault && getRole(journal, collection.id) === 'owner',
+  );
+}

@@ -1,0 +1,47 @@
+import { MS_PER_DAY } from './dates';
+import type { Journal } from './journal';
+import type { Game, IsoDateTime, Photo } from './records';
+import { getSyncQueueEntryId } from './syncRecords';
+import { compareStrings } from './text';
+
+export const RETENTION_DAY_COUNT = 30;
+
+export type DeletedGame = Game & { deletedAt: IsoDateTime };
+
+/** Returns the days, rounded up, for which a deleted record is still kept; 0 once it has expired. */
+export function countDaysLeft(deletedAt: IsoDateTime, time: number): number {
+  const elapsedDayCount = Math.max(0, Math.floor((time - Date.parse(deletedAt)) / MS_PER_DAY));
+  return Math.max(0, RETENTION_DAY_COUNT - elapsedDayCount);
+}
+
+/** Returns the games that this device deleted and can still restore, latest deletion first. */
+export function listRecoverableGames(
+  journal: Pick<Journal, 'games' | 'profile' | 'syncQueue'>,
+  time: number,
+): DeletedGame[] {
+  return [...journal.games.values()]
+    .filter(
+      (game): game is DeletedGame =>
+        game.deletedAt !== null &&
+        game.deletedOnDeviceId === journal.profile.deviceId &&
+        countDaysLeft(game.deletedAt, time) > 0 &&
+        !journal.syncQueue.get(getSyncQueueEntryId('game', game.id))?.isPurgeRequested,
+    )
+    .sort((left, right) => compareStrings(right.deletedAt, left.deletedAt));
+}
+
+/**
+ * Returns `photo` with the deletion state of `game`, unless the photo was deleted on its own.
+ * The change is not stamped: every device derives it from the game.
+ */
+export function inheritGameDeletion(photo: Photo, game: Game): Photo {
+  const hasOwnDeletion = photo.deletedAt !== null && !photo.isDeletedWithGame;
+  const { deletedAt, deletedOnDeviceId } = game;
+  if (
+    hasOwnDeletion ||
+    (photo.deletedAt === deletedAt && photo.deletedOnDeviceId === deletedOnDeviceId)
+  ) {
+    return photo;
+  }
+  return { ...photo, deletedAt, deletedOnDeviceId, isDeletedWithGame: deletedAt !== null };
+}
