@@ -1,5 +1,11 @@
+const baseConfig = require('./jest.base.config');
+
 module.exports = {
-  preset: 'jest-expo',
-  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  projects: [
+    {
+      ...baseConfig,
+      displayName: 'app',
+      testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+    },
+  ],
 };

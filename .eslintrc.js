@@ -1,0 +1,110 @@
+/** Directories of src/, highest layer first. A layer imports only itself and the layers after it. */
+const LAYERS = [
+  ['navigation', 'screens', 'components', 'hooks'],
+  ['stores'],
+  ['sync', 'backup', 'csv'],
+  ['storage', 'api'],
+  ['platform'],
+  ['domain'],
+];
+
+const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
+  target: layer.map(directory => `./src/${directory}`),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map(directory => `./src/${directory}`),
+  message: `Imports point one way: ${LAYERS.map(names => names.join(', ')).join(' > ')}.`,
+}));
+
+const RELEASE_ZONES = [
+  {
+    target: ['./src', './functions', './map', './App.tsx', './index.js'],
+    from: ['./dev', './__tests__', './benchmarks'],
+    message: 'Release code must not import development code.',
+  },
+  {
+    target: [
+      './App.tsx',
+      ...LAYERS.flat()
+        .filter(directory => directory !== 'platform')
+        .map(directory => `./src/${directory}`),
+    ],
+    from: './src/platform/phone',
+    message: 'Only an entry point creates phone adapters.',
+  },
+];
+
+const FIREBASE = {
+  group: ['/firebase', '/@firebase'],
+  message: 'Only src/api imports firebase.',
+};
+
+const NATIVE_LIBRARIES = {
+  group: [
+    '@dr.pogodin/react-native-fs',
+    '@invertase/react-native-apple-authentication',
+    '@react-native-async-storage/async-storage',
+    '@react-native-community/datetimepicker',
+    '@react-native-community/netinfo',
+    '@react-native-documents/picker',
+    '@react-native-google-signin/google-signin',
+    'expo-file-system',
+    'expo-image-manipulator',
+    'expo-notifications',
+    'react-native-device-info',
+    'react-native-image-picker',
+    'react-native-permissions',
+    'react-native-share',
+    'react-native-view-shot',
+    'react-native-webview',
+    'react-native-zip-archive',
+  ],
+  message: 'Only its adapter in src/platform/phone imports this library.',
+};
+
+const LUCIDE_BARRELS = ['lucide-react-native', 'lucide-react-native/icons'].map(name => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import lucide-react-native/icons/<name>; the barrel bundles every icon.',
+}));
+
+function restrictPackages(patterns) {
+  return {
+    '@typescript-eslint/no-restricted-imports': ['error', { paths: LUCIDE_BARRELS, patterns }],
+  };
+}
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import', '@typescript-eslint'],
+  env: { es2022: true, node: true },
+  ignorePatterns: [
+    '!.*.js',
+    '*.generated.*',
+    '/android',
+    '/ios',
+    '/build',
+    '/coverage',
+    '/functions/lib',
+    '/dev/functions/lib',
+  ],
+  settings: { 'import/resolver': { typescript: { project: __dirname } } },
+  rules: {
+    'import/no-restricted-paths': [
+      'error',
+      { basePath: __dirname, zones: [...LAYER_ZONES, ...RELEASE_ZONES] },
+    ],
+    ...restrictPackages([FIREBASE, NATIVE_LIBRARIES]),
+  },
+  overrides: [
+    {
+      files: ['src/api/**', 'dev/**', 'benchmarks/**', '__tests__/**'],
+      rules: restrictPackages([NATIVE_LIBRARIES]),
+    },
+    {
+      files: ['src/platform/phone/**', '__tests__/platform/**'],
+      rules: restrictPackages([FIREBASE]),
+    },
+  ],
+};
