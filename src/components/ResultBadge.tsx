@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import type { GameResult } from '@/domain/results';
+import { colors } from '@/theme';
+
+import { Monogram } from './Monogram';
+
+export const RESULT_LABELS = { win: 'Win', loss: 'Loss', draw: 'Draw' };
+
+const RESULT_COLORS = { win: colors.primary, loss: colors.error, draw: colors.textSecondary };
+
+interface ResultBadgeProps {
+  result: GameResult;
+  size?: number;
+}
+
+export function ResultBadge({ result, size = 28 }: ResultBadgeProps): ReactElement {
+  const label = RESULT_LABELS[result];
+
+  return (
+    <Monogram
+      accessible
+      role="img"
+      aria-label={label}
+      text={label[0]}
+      backgroundColor={RESULT_COLORS[result]}
+      size={size}
+    />
+  );
+}
