@@ -1,0 +1,89 @@
+import { isGameAttended, isMarkedAttended } from './attendance';
+import type { Journal } from './journal';
+import type { Game, IsoDate } from './records';
+import { getTeamResult, type GameResult } from './results';
+import { findGameIndex } from './sortGames';
+
+type MilestoneSource = Pick<Journal, 'activeGames' | 'attendance' | 'profile'>;
+
+export interface HeadToHeadMilestone {
+  kind: 'headToHead';
+  /** Includes unscored meetings. */
+  meetingCount: number;
+  /** Results for the game's home team, whichever side it was in each meeting. */
+  resultCounts: Record<GameResult, number>;
+}
+
+export type Milestone =
+  | { kind: 'gameCount'; gameCount: number }
+  | { kind: 'firstVenue'; venueId: string }
+  | { kind: 'firstTeam'; teamId: string }
+  | HeadToHeadMilestone;
+
+function isMilestoneCount(gameCount: number): boolean {
+  return gameCount === 1 || gameCount === 10 || gameCount === 50 || gameCount % 100 === 0;
+}
+
+function getHeadToHead(meetings: readonly Game[], teamId: string): HeadToHeadMilestone {
+  const resultCounts = { win: 0, draw: 0, loss: 0 };
+  for (const meeting of meetings) {
+    const result = getTeamResult(meeting, teamId);
+    if (result !== null) {
+      resultCounts[result]++;
+    }
+  }
+  return { kind: 'headToHead', meetingCount: meetings.length, resultCounts };
+}
+
+/**
+ * Returns the milestones that `game` reached, judged against the attended games before it. A game
+ * that is upcoming, or that the user did not attend, has none.
+ */
+export function findMilestones(journal: MilestoneSource, game: Game, today: IsoDate): Milestone[] {
+  if (!isGameAttended(journal, game, today)) {
+    return [];
+  }
+
+  const { activeGames } = journal;
+  const { homeTeamId, awayTeamId, venueId } = game;
+  const meetings = [game];
+  let gameCount = 1;
+  let hasVisitedVenue = false;
+  let hasSeenHomeTeam = false;
+  let hasSeenAwayTeam = false;
+  for (let index = findGameIndex(activeGames, game) + 1; index < activeGames.length; index++) {
+    const earlierGame = activeGames[index];
+    if (!isMarkedAttended(journal, earlierGame)) {
+      continue;
+    }
+    const hasHomeTeam =
+      earlierGame.homeTeamId === homeTeamId || earlierGame.awayTeamId === homeTeamId;
+    const hasAwayTeam =
+      earlierGame.homeTeamId === awayTeamId || earlierGame.awayTeamId === awayTeamId;
+    gameCount++;
+    hasVisitedVenue ||= earlierGame.venueId === venueId;
+    hasSeenHomeTeam ||= hasHomeTeam;
+    hasSeenAwayTeam ||= hasAwayTeam;
+    if (hasHomeTeam && hasAwayTeam) {
+      meetings.push(earlierGame);
+    }
+  }
+
+  const milestones: Milestone[] = [];
+  if (isMilestoneCount(gameCount)) {
+    milestones.push({ kind: 'gameCount', gameCount });
+  }
+  if (venueId !== null && !hasVisitedVenue) {
+    milestones.push({ kind: 'firstVenue', venueId });
+  }
+  if (!hasSeenHomeTeam) {
+    milestones.push({ kind: 'firstTeam', teamId: homeTeamId });
+  }
+  if (!hasSeenAwayTeam) {
+    milestones.push({ kind: 'firstTeam', teamId: awayTeamId });
+  }
+  if (meetings.length > 1) {
+    milestones.push(getHeadToHead(meetings, homeTeamId));
+  }
+  return milestones;
+}
