@@ -1,11 +1,23 @@
 const baseConfig = require('./jest.base.config');
 
-module.exports = {
-  projects: [
-    {
-      ...baseConfig,
-      displayName: 'app',
-      testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
-    },
+const browserProject = {
+  displayName: 'browser',
+  testMatch: ['<rootDir>/__tests__/preview/*.test.ts', '<rootDir>/__tests__/**/*.browser.test.ts'],
+  moduleNameMapper: baseConfig.moduleNameMapper,
+  setupFilesAfterEnv: baseConfig.setupFilesAfterEnv,
+};
+
+const specializedProjects = [browserProject];
+
+const appProject = {
+  ...baseConfig,
+  displayName: 'app',
+  testMatch: [
+    '<rootDir>/__tests__/**/*.test.{ts,tsx}',
+    ...specializedProjects
+      .flatMap(project => project.testMatch)
+      .map(pattern => pattern.replace('<rootDir>', '!**')),
   ],
 };
+
+module.exports = { projects: [appProject, ...specializedProjects] };
