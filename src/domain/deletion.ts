@@ -1,12 +1,19 @@
 import { MS_PER_DAY } from './dates';
 import type { Journal } from './journal';
-import type { Game, IsoDateTime, Photo } from './records';
+import { hasOwnDeletion } from './photos';
+import type { Deletion, Game, IsoDateTime, Photo, Profile } from './records';
 import { getSyncQueueEntryId } from './syncRecords';
 import { compareStrings } from './text';
 
 export const RETENTION_DAY_COUNT = 30;
 
 export type DeletedGame = Game & { deletedAt: IsoDateTime };
+
+export const NO_DELETION: Deletion = { deletedAt: null, deletedOnDeviceId: null };
+
+export function createDeletion(profile: Profile, time: number): Deletion {
+  return { deletedAt: new Date(time).toISOString(), deletedOnDeviceId: profile.deviceId };
+}
 
 /** Returns the days, rounded up, for which a deleted record is still kept; 0 once it has expired. */
 export function countDaysLeft(deletedAt: IsoDateTime, time: number): number {
@@ -35,10 +42,9 @@ export function listRecoverableGames(
  * The change is not stamped: every device derives it from the game.
  */
 export function inheritGameDeletion(photo: Photo, game: Game): Photo {
-  const hasOwnDeletion = photo.deletedAt !== null && !photo.isDeletedWithGame;
   const { deletedAt, deletedOnDeviceId } = game;
   if (
-    hasOwnDeletion ||
+    hasOwnDeletion(photo) ||
     (photo.deletedAt === deletedAt && photo.deletedOnDeviceId === deletedOnDeviceId)
   ) {
     return photo;

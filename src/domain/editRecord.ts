@@ -1,20 +1,29 @@
-import { applyFieldGroups, getFieldGroups } from './fieldGroups';
+import { applyFieldGroups, getFieldGroups, type FieldGroup } from './fieldGroups';
 import type { SyncedKind, SyncedRecordByKind } from './records';
 
 /**
- * Applies the grouped fields of `changes` and stamps the groups whose values differ. A stamp always
- * exceeds the previous one, so an edit made on a slow clock still wins a merge. Returns `record`
- * itself if nothing differs.
+ * Returns the field groups in which `changes` differ from `record`, with new timestamps. Each exceeds
+ * the previous one, so an edit made on a slow clock still wins a merge.
  */
+export function getEditedGroups<Kind extends SyncedKind>(
+  kind: Kind,
+  record: SyncedRecordByKind[Kind],
+  changes: Partial<SyncedRecordByKind[Kind]>,
+  time: number,
+): FieldGroup[] {
+  const previousValues = getFieldGroups(kind, record).map(group => JSON.stringify(group.values));
+  const editedRecord: SyncedRecordByKind[Kind] = { ...record, ...changes };
+  return getFieldGroups(kind, editedRecord)
+    .filter((group, index) => JSON.stringify(group.values) !== previousValues[index])
+    .map(group => ({ ...group, timestamp: Math.max(time, group.timestamp + 1) }));
+}
+
+/** Applies and stamps the grouped fields of `changes`. Returns `record` itself if none differs. */
 export function editRecord<Kind extends SyncedKind, R extends SyncedRecordByKind[Kind]>(
   kind: Kind,
   record: R,
   changes: Partial<SyncedRecordByKind[Kind]>,
   time: number,
 ): R {
-  const previousValues = getFieldGroups(kind, record).map(group => JSON.stringify(group.values));
-  const changedGroups = getFieldGroups(kind, { ...record, ...changes })
-    .filter((group, index) => JSON.stringify(group.values) !== previousValues[index])
-    .map(group => ({ ...group, timestamp: Math.max(time, group.timestamp + 1) }));
-  return applyFieldGroups(record, changedGroups);
+  return applyFieldGroups(record, getEditedGroups(kind, record, changes, time));
 }

@@ -32,6 +32,7 @@ export interface GameFormValues {
 export interface GameDraft {
   /** Assigned when the editor opens, so saving a draft twice writes one game. */
   gameId: string;
+  isNewGame: boolean;
   /** The values with which the editor opened. A save applies only what differs from them. */
   initialValues: GameFormValues;
   values: GameFormValues;

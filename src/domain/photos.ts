@@ -1,5 +1,5 @@
 import type { Journal } from './journal';
-import type { Photo, SyncedPhoto, UploadState } from './records';
+import type { Photo, Profile, SyncedPhoto, UploadState } from './records';
 import { compareStrings } from './text';
 
 type PhotoSource = Pick<Journal, 'photosByGameId'>;
@@ -14,6 +14,15 @@ export const PHOTO_DIRECTORIES: Record<PhotoVariant, string> = {
 
 export function getLocalUri(photoId: string): string {
   return `${PHOTO_DIRECTORIES.full}/${photoId}.jpg`;
+}
+
+export function getInitialUploadState(profile: Profile): UploadState {
+  return profile.accountUserId === null ? 'none' : 'pending';
+}
+
+/** Returns whether `photo` was removed from its game, as opposed to deleted with it. */
+export function hasOwnDeletion(photo: Photo): boolean {
+  return photo.deletedAt !== null && !photo.isDeletedWithGame;
 }
 
 /** Adds the device-local fields. */
@@ -48,7 +57,7 @@ export function findPhoto(
  */
 export function getGamePhotos(journal: PhotoSource, gameId: string): Photo[] {
   return getStoredPhotos(journal, gameId)
-    .filter(photo => photo.deletedAt === null || photo.isDeletedWithGame)
+    .filter(photo => !hasOwnDeletion(photo))
     .sort(
       (left, right) =>
         compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id),
@@ -59,4 +68,9 @@ export function getGamePhotos(journal: PhotoSource, gameId: string): Photo[] {
 export function getCoverPhoto(journal: PhotoSource, gameId: string): Photo | null {
   const photos = getGamePhotos(journal, gameId).filter(photo => !photo.isTicket);
   return photos.find(photo => photo.isFavorite) ?? photos[0] ?? null;
+}
+
+/** Returns every photo record of every game, deleted or not. */
+export function listAllPhotos(journal: PhotoSource): Photo[] {
+  return [...journal.photosByGameId.values()].flat();
 }

@@ -1,0 +1,64 @@
+import { isMarkedAttended } from '@/domain/attendance';
+import { NO_DELETION } from '@/domain/deletion';
+import { deriveId } from '@/domain/ids';
+import { isLocalOnly } from '@/domain/isLocalOnly';
+import { getGamePhotos, getInitialUploadState, toLocalPhoto } from '@/domain/photos';
+import type { Game, Photo } from '@/domain/records';
+
+import type { JournalStorage } from './JournalStorage';
+import type { JournalTransaction } from './JournalTransaction';
+import type { PhotoFileStore } from './PhotoFileStore';
+import { saveAttendance } from './saveAttendance';
+
+export interface GameCopyRequest {
+  game: Game;
+  photos: readonly Photo[];
+  /** The id of the copy. Its photos' ids derive from it. */
+  copyId: string;
+  collectionId: string;
+}
+
+/**
+ * Downloads the full images that a copy of the game needs, and rejects if the server cannot be
+ * reached. Call it before the transaction, which would otherwise block other writes on the network.
+ */
+export async function downloadGameImages(
+  { repository, photoLoader }: JournalStorage,
+  gameId: string,
+): Promise<void> {
+  const journal = repository.getJournal();
+  if (isLocalOnly(journal, 'game', gameId)) {
+    return;
+  }
+  for (const photo of getGamePhotos(journal, gameId)) {
+    await photoLoader.loadFile(photo, 'full');
+  }
+}
+
+/** Saves an undeleted copy of a game and its photos, as created by the user. */
+export async function copyGame(
+  transaction: JournalTransaction,
+  photoFiles: PhotoFileStore,
+  { game, photos, copyId, collectionId }: GameCopyRequest,
+): Promise<void> {
+  const { profile } = transaction;
+  const copyFields = { ...NO_DELETION, createdBy: profile.accountUserId };
+  transaction.insertRecord('game', { ...game, ...copyFields, id: copyId, collectionId });
+  if (!isMarkedAttended(transaction.journal, game)) {
+    saveAttendance(transaction, copyId, false);
+  }
+  for (const photo of photos) {
+    const photoCopy = toLocalPhoto(
+      {
+        ...photo,
+        ...copyFields,
+        id: deriveId(copyId, photo.id),
+        gameId: copyId,
+        uploadBatchId: null,
+      },
+      getInitialUploadState(profile),
+    );
+    await photoFiles.copyFiles(photo, photoCopy);
+    transaction.insertRecord('photo', photoCopy);
+  }
+}

@@ -1,0 +1,25 @@
+import { listAllPhotos } from '@/domain/photos';
+
+import type { JournalStorage } from './JournalStorage';
+
+/**
+ * Removes the keys and files that an interrupted operation left behind. Does nothing for a journal
+ * without games, which cannot be told apart from storage that failed to return its records.
+ */
+export async function removeUnreferencedData({
+  repository,
+  drafts,
+  photoFiles,
+}: JournalStorage): Promise<void> {
+  // The draft is read first: a save stores its photo records before it removes the draft.
+  const draft = await drafts.readDraft();
+  const journal = repository.getJournal();
+  if (journal.games.size === 0) {
+    return;
+  }
+  await photoFiles.removeUnreferencedFiles([
+    ...listAllPhotos(journal),
+    ...(draft?.values.photos ?? []),
+  ]);
+  await repository.removeStaleGenerations();
+}
