@@ -15,7 +15,7 @@ interface ScoreCardProps {
   homeScore: number | null;
   awayScore: number | null;
   /** A handwritten line under the score, such as a shoot-out. */
-  scoreNote?: string;
+  scoreNote?: string | null;
   heading?: string;
   result?: GameResult | null;
   /** The fields printed on the stub. */
