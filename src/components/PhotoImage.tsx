@@ -16,6 +16,8 @@ interface PhotoImageProps {
   contentFit?: ImageContentFit;
   /** Omit it inside a control that has its own label. */
   accessibilityLabel?: string;
+  /** Replaces the loading state and the missing-file placeholder. */
+  fallback?: ReactElement;
   /** Defaults to filling the parent. */
   style?: StyleProp<ImageStyle>;
 }
@@ -25,17 +27,18 @@ export function PhotoImage({
   size,
   contentFit = 'cover',
   accessibilityLabel,
+  fallback,
   style = styles.fill,
 }: PhotoImageProps): ReactElement {
   const file = useDisplayedPhotoFile(photo, size);
   const [unreadableFile, setUnreadableFile] = useState<PhotoFile | null>(null);
 
   if (file.status === 'loading') {
-    return <Skeleton style={[styles.skeleton, style]} />;
+    return fallback ?? <Skeleton style={[styles.skeleton, style]} />;
   }
   if (file.status !== 'available' || file === unreadableFile) {
     const label = file.status === 'unreachable' ? 'Not downloaded' : 'Photo missing';
-    return <PhotoPlaceholder label={label} style={style} />;
+    return fallback ?? <PhotoPlaceholder label={label} style={style} />;
   }
   return (
     <Image

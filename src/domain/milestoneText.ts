@@ -1,0 +1,50 @@
+import { getTeamNames, type TeamNames } from './gameText';
+import { getRecord, type Journal } from './journal';
+import type { HeadToHeadMilestone, Milestone } from './milestones';
+import type { Game } from './records';
+import { formatCount } from './text';
+
+interface MilestoneText {
+  title: string;
+  detail?: string;
+}
+
+function describeHeadToHead(
+  { meetingCount, resultCounts }: HeadToHeadMilestone,
+  { homeName, awayName }: TeamNames,
+): MilestoneText {
+  const { win, draw, loss } = resultCounts;
+  const unscoredCount = meetingCount - win - draw - loss;
+  const parts = [
+    win > 0 && `${formatCount(win, 'win')} for ${homeName}`,
+    loss > 0 && `${formatCount(loss, 'win')} for ${awayName}`,
+    draw > 0 && formatCount(draw, 'draw'),
+    unscoredCount > 0 && `${formatCount(unscoredCount, 'game')} with no score`,
+  ];
+  return {
+    title: `${formatCount(meetingCount, 'meeting')} with you there`,
+    detail: parts.filter(Boolean).join(', '),
+  };
+}
+
+export function describeMilestone(
+  journal: Pick<Journal, 'teams' | 'venues'>,
+  game: Game,
+  milestone: Milestone,
+): MilestoneText {
+  switch (milestone.kind) {
+    case 'gameCount':
+      return {
+        title:
+          milestone.gameCount === 1
+            ? 'The first game in your journal'
+            : `Your ${milestone.gameCount.toLocaleString('en')}th game`,
+      };
+    case 'firstVenue':
+      return { title: `First visit to ${getRecord(journal.venues, milestone.venueId).name}` };
+    case 'firstTeam':
+      return { title: `First time seeing ${getRecord(journal.teams, milestone.teamId).name}` };
+    case 'headToHead':
+      return describeHeadToHead(milestone, getTeamNames(journal.teams, game));
+  }
+}
