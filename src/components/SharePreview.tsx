@@ -40,7 +40,12 @@ export function SharePreview({ children, controls }: SharePreviewProps): ReactEl
         />
       }>
       <Card isPadded={false}>
-        <View ref={pictureRef} collapsable={false} style={styles.picture}>
+        <View
+          ref={pictureRef}
+          role="group"
+          aria-label="Picture to share"
+          collapsable={false}
+          style={styles.picture}>
           {children}
         </View>
       </Card>
