@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { GameFilter } from '@/domain/filterGames';
+import type { GameDraft } from '@/domain/gameForm';
 import type { CatalogKind, IsoDate } from '@/domain/records';
 
 /** The photos through which the full-screen viewer pages. */
@@ -21,8 +22,10 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** With `gameId` it edits that game; the other parameters are a new game's initial values. */
-  GameEditor: { gameId?: string; date?: IsoDate; collectionId?: string } | undefined;
+  /** Edits `gameId`, resumes `recoveredDraft`, or starts a game from `date` and `collectionId`. */
+  GameEditor:
+    | { gameId?: string; date?: IsoDate; collectionId?: string; recoveredDraft?: GameDraft }
+    | undefined;
   Recap: { gameId: string };
   PhotoViewer: { source: PhotoViewerSource; photoId: string };
   ShareCard: { gameId: string };
