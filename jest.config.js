@@ -1,4 +1,5 @@
 const baseConfig = require('./jest.base.config');
+const emulatorProjects = require('./jest.emulators.config');
 
 const browserProject = {
   displayName: 'browser',
@@ -7,7 +8,7 @@ const browserProject = {
   setupFilesAfterEnv: baseConfig.setupFilesAfterEnv,
 };
 
-const specializedProjects = [browserProject];
+const specializedProjects = [browserProject, ...emulatorProjects];
 
 const appProject = {
   ...baseConfig,

@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import 'react-native-get-random-values';
+import { NativeModules } from 'react-native';
+
+import { createPhoneServices } from '@/platform/phone/createPhoneServices';
+import type { Services } from '@/stores/Services';
+
+import { DevApp } from '../DevApp';
+import { loadSampleJournal } from '../sample/loadSampleJournal';
+
+async function createServices(): Promise<Services> {
+  const metroUrl = new URL(NativeModules.SourceCode.getConstants().scriptURL);
+  const platform = createPhoneServices();
+  const sampleName = process.env.EXPO_PUBLIC_SAMPLE;
+  if (sampleName) {
+    await loadSampleJournal(platform, sampleName, metroUrl.origin);
+  }
+  return { ...platform, cloud: null };
+}
+
+const services = createServices();
+
+registerRootComponent(() => <DevApp services={services} />);

@@ -1,0 +1,32 @@
+import { registerRootComponent } from 'expo';
+
+import type { Services } from '@/stores/Services';
+
+import { DevApp } from '../DevApp';
+import { FakeDialogHost } from '../fakes/FakeDialogHost';
+import { FakeDialogs } from '../fakes/FakeDialogs';
+import { loadSampleJournal } from '../sample/loadSampleJournal';
+import { createBrowserServices } from './createBrowserServices';
+
+const dialogs = new FakeDialogs();
+
+async function createServices(): Promise<Services> {
+  const { origin, searchParams } = new URL(window.location.href);
+  const deviceName = searchParams.get('device') ?? 'default';
+  const launchUrl = searchParams.get('link');
+  const platform = await createBrowserServices({ deviceName, launchUrl, dialogs });
+  const sampleName = searchParams.get('sample') ?? process.env.EXPO_PUBLIC_SAMPLE;
+  if (sampleName) {
+    await loadSampleJournal(platform, sampleName, origin);
+  }
+  return { ...platform, cloud: null };
+}
+
+const services = createServices();
+
+registerRootComponent(() => (
+  <>
+    <DevApp services={services} />
+    <FakeDialogHost dialogs={dialogs} />
+  </>
+));
