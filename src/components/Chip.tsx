@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { colors, MIN_TOUCH_SIZE, pressedStyle, radius, spacing } from '@/theme';
+import { colors, MIN_TOUCH_SIZE, pressedStyle, radius } from '@/theme';
 
 import type { Action } from './Action';
 import { AppText } from './AppText';

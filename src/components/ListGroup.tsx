@@ -12,8 +12,9 @@ export function ListGroup({ children }: PropsWithChildren): ReactElement {
   return (
     <Card isPadded={false}>
       {rows.map((row, index) => (
-        <View key={row.key} style={index > 0 && styles.divider}>
+        <View key={row.key} style={styles.row}>
           {row}
+          {index > 0 && <View style={styles.divider} />}
         </View>
       ))}
     </Card>
@@ -21,5 +22,13 @@ export function ListGroup({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  // A row that renders nothing has no height, which clips its divider.
+  row: { overflow: 'hidden' },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    height: 1,
+    backgroundColor: colors.border,
+  },
 });

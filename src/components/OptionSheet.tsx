@@ -25,7 +25,7 @@ interface OptionSheetProps<Value> {
   searchLabel?: string;
   emptyMessage?: string;
   renderLeading?: (option: Option<Value>) => ReactNode;
-  /** Renders a row between the search field and the options. `query` is trimmed. */
+  /** Renders a row after the matching options. `query` is trimmed. */
   renderCreateRow?: (query: string) => ReactNode;
 }
 
@@ -100,7 +100,7 @@ export function OptionSheet<Value>({
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<View>{createRow}</View>}
+        ListFooterComponent={<View>{createRow}</View>}
         ListEmptyComponent={createRow ? null : emptyText}
         contentContainerStyle={styles.list}
       />

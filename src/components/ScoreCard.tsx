@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GameResult } from '@/domain/results';
-import { colors, radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { ResultBadge } from './ResultBadge';
 import { TeamScoreRow } from './TeamScoreRow';
-import { TicketPerforation } from './TicketPerforation';
+import { Ticket } from './Ticket';
 
 interface ScoreCardProps {
   homeName: string;
@@ -33,63 +33,41 @@ export function ScoreCard({
   result,
   details,
 }: ScoreCardProps): ReactElement {
-  return (
-    <View>
-      <View style={[styles.panel, styles.top]}>
-        <View style={styles.header}>
-          <AppText variant="overline" color="primary" style={styles.heading}>
-            {heading}
+  const stub = (
+    <View style={styles.details}>
+      {details.map(({ label, value }) => (
+        <View key={label} accessible style={styles.detail}>
+          <AppText variant="overline" color="textSecondary">
+            {label}
           </AppText>
-          {result && <ResultBadge result={result} />}
+          <AppText variant="bodyStrong">{value}</AppText>
         </View>
-        <TeamScoreRow name={homeName} score={homeScore} />
-        <TeamScoreRow name={awayName} score={awayScore} />
-        {scoreNote ? (
-          <AppText variant="handwriting" color="textSecondary" align="right">
-            {scoreNote}
-          </AppText>
-        ) : null}
-      </View>
-      <TicketPerforation />
-      <View style={[styles.panel, styles.bottom]}>
-        {details.map(({ label, value }) => (
-          <View key={label} accessible style={styles.detail}>
-            <AppText variant="overline" color="textSecondary">
-              {label}
-            </AppText>
-            <AppText variant="bodyStrong">{value}</AppText>
-          </View>
-        ))}
-      </View>
+      ))}
     </View>
+  );
+
+  return (
+    <Ticket stub={stub}>
+      <View style={styles.header}>
+        <AppText variant="overline" color="primary" style={styles.heading}>
+          {heading}
+        </AppText>
+        {result && <ResultBadge result={result} />}
+      </View>
+      <TeamScoreRow name={homeName} score={homeScore} />
+      <TeamScoreRow name={awayName} score={awayScore} />
+      {scoreNote ? (
+        <AppText variant="handwriting" color="textSecondary" align="right">
+          {scoreNote}
+        </AppText>
+      ) : null}
+    </Ticket>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    padding: spacing.lg,
-    borderWidth: 1,
-    borderColor: colors.decoration,
-    backgroundColor: colors.surface,
-  },
-  top: {
-    gap: spacing.sm,
-    paddingBottom: spacing.xs,
-    borderBottomWidth: 0,
-    borderTopLeftRadius: radius.md,
-    borderTopRightRadius: radius.md,
-  },
-  bottom: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.xl,
-    rowGap: spacing.md,
-    paddingTop: spacing.xs,
-    borderTopWidth: 0,
-    borderBottomLeftRadius: radius.md,
-    borderBottomRightRadius: radius.md,
-  },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   heading: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.md },
   detail: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { spacing } from '@/theme';
@@ -11,10 +14,12 @@ import { Screen, type ScreenProps } from './Screen';
 interface ScrollScreenProps extends ScreenProps {
   /** Buttons for a bottom bar that stays above the keyboard. */
   footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function ScrollScreen({
   footer,
+  scrollRef,
   children,
   ...screenProps
 }: ScrollScreenProps): ReactElement {
@@ -24,6 +29,7 @@ export function ScrollScreen({
   return (
     <Screen {...screenProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.container}>
