@@ -9,6 +9,7 @@ import {
   type DocumentKind,
   type ServerDocument,
 } from './documents';
+import { THUMBNAIL_SUFFIX } from './media';
 
 export const MAX_DISPLAY_LABEL_LENGTH = 40;
 const MAX_PUSH_TOKEN_LENGTH = 1024;
@@ -49,7 +50,11 @@ export const DOCUMENT_SCHEMAS: Record<DocumentKind, Joi.ObjectSchema> = {
     league: createEmbeddedSchema('league', 'leagueId', ['seasonStartMonth']),
     venue: createEmbeddedSchema('venue', 'venueId', ['city', 'country', 'latitude', 'longitude']),
   }),
-  photo: createDocumentSchema('photo').keys({ createdBy: idSchema }),
+  photo: createDocumentSchema('photo').keys({
+    // The image of a photo with such an id would be another photo's thumbnail.
+    id: idSchema.pattern(new RegExp(`${THUMBNAIL_SUFFIX}$`), { invert: true }),
+    createdBy: idSchema,
+  }),
   team: createDocumentSchema('team'),
   league: createDocumentSchema('league'),
   venue: createDocumentSchema('venue'),
@@ -71,6 +76,8 @@ export const DOCUMENT_SCHEMAS: Record<DocumentKind, Joi.ObjectSchema> = {
     gameId: idSchema,
     title: Joi.string(),
     body: Joi.string(),
+    // Only Firestore's TTL policy reads it.
+    expireAt: Joi.any().optional().strip(),
   }),
 };
 

@@ -1,6 +1,6 @@
 import { getRecord, type Catalog } from '../journal';
 import { mergeRecord } from '../mergeRecord';
-import type { CatalogKind, CatalogRecord, CatalogRecordByKind, Game } from '../records';
+import type { CatalogKind, CatalogRecord, Game, SyncedRecordByKind } from '../records';
 import type { EmbeddedCatalog, EmbeddedTeam, GameDocument } from './documents';
 
 type CommonFields = Pick<EmbeddedTeam, 'name' | 'fieldUpdatedAt'>;
@@ -58,9 +58,9 @@ export function extractCatalog(document: GameDocument): Catalog {
 
 function mergeRecordMaps<Kind extends CatalogKind>(
   kind: Kind,
-  baseRecords: ReadonlyMap<string, CatalogRecordByKind[Kind]>,
-  incomingRecords: ReadonlyMap<string, CatalogRecordByKind[Kind]>,
-): Map<string, CatalogRecordByKind[Kind]> {
+  baseRecords: ReadonlyMap<string, SyncedRecordByKind[Kind]>,
+  incomingRecords: ReadonlyMap<string, SyncedRecordByKind[Kind]>,
+): Map<string, SyncedRecordByKind[Kind]> {
   const records = new Map(baseRecords);
   for (const [id, incoming] of incomingRecords) {
     records.set(id, mergeRecord(kind, baseRecords.get(id) ?? incoming, incoming));

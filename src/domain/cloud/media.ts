@@ -4,7 +4,7 @@ export const MAX_MEDIA_MEGABYTE_COUNT = 8;
 export const MAX_MEDIA_BYTE_COUNT = MAX_MEDIA_MEGABYTE_COUNT * 1024 * 1024;
 export const MEDIA_CONTENT_TYPE = 'image/jpeg';
 
-const THUMBNAIL_SUFFIX = '-thumbnail';
+export const THUMBNAIL_SUFFIX = '-thumbnail';
 
 /** The HTTP status codes of the media function. */
 export const MEDIA_STATUS = {
