@@ -1,0 +1,3 @@
+module.exports = async function tearDownEmulators() {
+  await globalThis.emulators.stop();
+};
