@@ -1,4 +1,6 @@
 export interface Device {
+  /** The version shown in the app stores, such as "1.0.0". */
+  readonly appVersion: string;
   /** BCP 47 tag used to format dates and numbers. */
   readonly locale: string;
   /** Returns the operating system's id for this installation, which can change after an update. */

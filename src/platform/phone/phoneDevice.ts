@@ -1,9 +1,10 @@
 import { AppState, Linking } from 'react-native';
-import { getUniqueId } from 'react-native-device-info';
+import { getUniqueId, getVersion } from 'react-native-device-info';
 
 import type { Device } from '../Device';
 
 export const phoneDevice: Device = {
+  appVersion: getVersion(),
   locale: new Intl.DateTimeFormat().resolvedOptions().locale,
   getUniqueId,
   openAppSettings: () => Linking.openSettings(),
