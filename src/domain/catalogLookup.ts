@@ -1,0 +1,36 @@
+import type { Journal } from './journal';
+import type { CatalogRecord, League, Team, TeamLevel, Venue } from './records';
+import { normalizeName } from './text';
+
+/** Returns the records whose normalized name equals that of `name`, hidden ones last. */
+export function listRecordsByName<R extends CatalogRecord>(
+  records: ReadonlyMap<string, R>,
+  name: string,
+): R[] {
+  const normalizedName = normalizeName(name);
+  return [...records.values()]
+    .filter(record => normalizeName(record.name) === normalizedName)
+    .sort((left, right) => Number(left.isHidden) - Number(right.isHidden));
+}
+
+export function findTeam(
+  teams: Journal['teams'],
+  name: string,
+  level: TeamLevel,
+): Team | undefined {
+  return listRecordsByName(teams, name).find(team => team.level === level);
+}
+
+export function findLeague(leagues: Journal['leagues'], name: string): League | undefined {
+  return listRecordsByName(leagues, name).at(0);
+}
+
+export function findVenue(
+  venues: Journal['venues'],
+  name: string,
+  city: string | null,
+): Venue | undefined {
+  return listRecordsByName(venues, name).find(
+    venue => normalizeName(venue.city ?? '') === normalizeName(city ?? ''),
+  );
+}
