@@ -3,8 +3,20 @@ import { registerRootComponent } from 'expo';
 import 'react-native-get-random-values';
 
 import App from './App';
+import { createCloudServices } from './src/api/createCloudServices';
+import { createPhoneIdentityProvider } from './src/platform/phone/createPhoneIdentityProvider';
 import { createPhoneServices } from './src/platform/phone/createPhoneServices';
+import { readReleaseConfiguration } from './src/platform/phone/readReleaseConfiguration';
 
-const services = { ...createPhoneServices(), cloud: null };
+const platform = createPhoneServices();
+const configuration = readReleaseConfiguration();
+const cloud =
+  configuration &&
+  createCloudServices(
+    platform,
+    configuration.firebaseOptions,
+    createPhoneIdentityProvider(configuration.googleWebClientId),
+  );
+const services = { ...platform, cloud };
 
 registerRootComponent(() => <App services={services} />);

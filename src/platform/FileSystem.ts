@@ -22,6 +22,8 @@ export interface FileSystem {
   /** Returns the free bytes on the volume of `documentsDirectory`. */
   getFreeSpace(): Promise<number>;
   readBytes(path: string): Promise<Uint8Array>;
+  /** Reads at most the first `byteCount` bytes, as one character per byte. */
+  readPrefix(path: string, byteCount: number): Promise<string>;
   /** Reads UTF-8. */
   readText(path: string): Promise<string>;
   /** Writes UTF-8, replacing `path` if it exists. Its parent directory must exist. */

@@ -35,6 +35,7 @@ export const phoneFileSystem: FileSystem = {
   removePath,
   getFileSize: async path => (await NativeFs.stat(path)).size,
   getFreeSpace: async () => (await NativeFs.getFSInfo()).freeSpace,
+  readPrefix: (path, byteCount) => NativeFs.read(path, byteCount, 0, 'ascii'),
   // react-native-fs passes contents through base64 in JavaScript; expo-file-system does not.
   readBytes: async path => new File(toFileUri(path)).bytes(),
   readText: async path => new File(toFileUri(path)).text(),
