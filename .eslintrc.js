@@ -68,6 +68,22 @@ const LUCIDE_BARRELS = ['lucide-react-native', 'lucide-react-native/icons'].map(
   message: 'Import lucide-react-native/icons/<name>; the barrel bundles every icon.',
 }));
 
+/** These pass the type check, the tests and the preview, then throw on a phone. */
+const PROPERTIES_MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { property: 'formatRange' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'crypto', property: 'randomUUID' },
+  { object: 'crypto', property: 'subtle' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    property => ({ object: 'Intl', property }),
+  ),
+].map(restriction => ({ ...restriction, message: 'It does not exist on a phone.' }));
+
 function restrictPackages(patterns) {
   return {
     '@typescript-eslint/no-restricted-imports': ['error', { paths: LUCIDE_BARRELS, patterns }],
@@ -98,6 +114,13 @@ module.exports = {
     ...restrictPackages([FIREBASE, NATIVE_LIBRARIES]),
   },
   overrides: [
+    {
+      files: ['App.tsx', 'src/**'],
+      rules: {
+        'no-restricted-globals': ['error', 'Buffer', 'document', 'localStorage'],
+        'no-restricted-properties': ['error', ...PROPERTIES_MISSING_FROM_HERMES],
+      },
+    },
     {
       files: ['src/api/**', 'dev/**', 'benchmarks/**', '__tests__/**'],
       rules: restrictPackages([NATIVE_LIBRARIES]),

@@ -5,7 +5,7 @@ import { chromium, type Browser } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromiumOnPath(): string | undefined {
-  const directories = process.env.PATH?.split(delimiter) ?? [];
+  const directories: string[] = process.env.PATH?.split(delimiter) ?? [];
   return EXECUTABLE_NAMES.flatMap(name => directories.map(directory => join(directory, name))).find(
     existsSync,
   );

@@ -1,10 +1,15 @@
 import { parseArgs } from 'node:util';
 
+import type { RunningEmulators } from '../dev/emulators/runFirebaseCli';
+import { startDevEmulators } from '../dev/emulators/startEmulators';
 import { writeSamplePictures } from '../dev/sample/pictures/writeSamplePictures';
 import { getSampleVariant } from '../dev/sample/sampleVariants';
 import { startMetro } from '../dev/startMetro';
 
-const METRO_PORT = 8081;
+const OPTIONS = {
+  port: { type: 'string', default: '8081' },
+  sample: { type: 'string', default: '' },
+} as const;
 
 function printInstructions(previewUrl: string): void {
   console.log(`
@@ -17,20 +22,38 @@ Bleacherbook is running. Press Ctrl-C to stop it.
 `);
 }
 
+/** Resolves to null, after printing the cause, if the emulators cannot start. */
+async function tryStartEmulators(): Promise<RunningEmulators | null> {
+  console.log('Starting the Firebase emulators...');
+  try {
+    const emulators = await startDevEmulators();
+    console.log('The emulators are ready. Test logins are under Settings > Sign in.');
+    return emulators;
+  } catch (error) {
+    console.warn((error as Error).message);
+    console.warn('Sign-in, sync and sharing are unavailable. The offline journal still works.');
+    return null;
+  }
+}
+
 async function main(): Promise<void> {
-  const { sample = '' } = parseArgs({ options: { sample: { type: 'string' } } }).values;
+  const { port, sample } = parseArgs({ options: OPTIONS }).values;
   if (sample) {
     console.log(`An empty journal will load ${getSampleVariant(sample).gameCount} sample games.`);
   }
   await writeSamplePictures();
   const metro = await startMetro({
-    port: METRO_PORT,
+    port: Number(port),
     environment: { EXPO_PUBLIC_SAMPLE: sample },
     isOutputShown: true,
   });
   process.on('SIGINT', metro.stop).on('SIGTERM', metro.stop);
   printInstructions(metro.url);
+  const emulators = await tryStartEmulators();
+
   await metro.exited;
+  console.log('Stopping...');
+  await emulators?.stop();
 }
 
 main().catch((error: Error) => {

@@ -5,6 +5,7 @@ import type { Device } from '@/platform/Device';
 import { Emitter } from './Emitter';
 
 export class FakeDevice implements Device {
+  readonly appVersion = '1.0.0';
   locale = 'en-GB';
   uniqueId: string = randomUUID();
   openedSettingsCount = 0;

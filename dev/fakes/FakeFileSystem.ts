@@ -96,6 +96,15 @@ export class FakeFileSystem implements FileSystem {
     return new Uint8Array(fs.readFileSync(path));
   }
 
+  async readPrefix(path: string, byteCount: number): Promise<string> {
+    this.beginOperation('readPrefix');
+    const buffer = Buffer.alloc(byteCount);
+    const descriptor = fs.openSync(path, 'r');
+    const readByteCount = fs.readSync(descriptor, buffer);
+    fs.closeSync(descriptor);
+    return buffer.toString('latin1', 0, readByteCount);
+  }
+
   async readText(path: string): Promise<string> {
     this.beginOperation('readText');
     return fs.readFileSync(path, 'utf8');

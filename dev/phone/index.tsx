@@ -2,9 +2,11 @@ import { registerRootComponent } from 'expo';
 import 'react-native-get-random-values';
 import { NativeModules } from 'react-native';
 
+import { createPhonePersistence } from '@/api/connectToProject';
 import { createPhoneServices } from '@/platform/phone/createPhoneServices';
 import type { Services } from '@/stores/Services';
 
+import { createDevCloudServices } from '../createDevCloudServices';
 import { DevApp } from '../DevApp';
 import { loadSampleJournal } from '../sample/loadSampleJournal';
 
@@ -15,7 +17,11 @@ async function createServices(): Promise<Services> {
   if (sampleName) {
     await loadSampleJournal(platform, sampleName, metroUrl.origin);
   }
-  return { ...platform, cloud: null };
+  const cloud = createDevCloudServices(platform, {
+    host: metroUrl.hostname,
+    persistence: createPhonePersistence(platform.keyValueStorage),
+  });
+  return { ...platform, cloud };
 }
 
 const services = createServices();

@@ -1,6 +1,9 @@
 import type { Device } from '@/platform/Device';
 
+import packageJson from '../../package.json';
+
 export class BrowserDevice implements Device {
+  readonly appVersion = packageJson.version;
   readonly locale = Intl.DateTimeFormat().resolvedOptions().locale;
 
   constructor(private readonly deviceName: string) {}

@@ -92,6 +92,11 @@ export class BrowserFileSystem implements FileSystem {
     return new Uint8Array(await this.readBlob(path).arrayBuffer());
   }
 
+  async readPrefix(path: string, byteCount: number): Promise<string> {
+    const buffer = await this.readBlob(path).slice(0, byteCount).arrayBuffer();
+    return String.fromCharCode(...new Uint8Array(buffer));
+  }
+
   async readText(path: string): Promise<string> {
     return this.readBlob(path).text();
   }

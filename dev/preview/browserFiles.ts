@@ -3,7 +3,9 @@ export function getFileName(path: string): string {
 }
 
 /** Opens the browser's file chooser. Resolves to an empty array if the user cancels. */
-export function chooseFiles(attributes: Partial<HTMLInputElement> = {}): Promise<File[]> {
+export function chooseFiles(
+  attributes: { accept?: string; multiple?: boolean } = {},
+): Promise<File[]> {
   return new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), { type: 'file', ...attributes });
     input.onchange = () => resolve([...(input.files ?? [])]);

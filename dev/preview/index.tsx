@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
+import { browserLocalPersistence } from 'firebase/auth';
 
 import type { Services } from '@/stores/Services';
 
+import { createDevCloudServices } from '../createDevCloudServices';
 import { DevApp } from '../DevApp';
 import { FakeDialogHost } from '../fakes/FakeDialogHost';
 import { FakeDialogs } from '../fakes/FakeDialogs';
@@ -11,7 +13,7 @@ import { createBrowserServices } from './createBrowserServices';
 const dialogs = new FakeDialogs();
 
 async function createServices(): Promise<Services> {
-  const { origin, searchParams } = new URL(window.location.href);
+  const { hostname, origin, searchParams } = new URL(window.location.href);
   const deviceName = searchParams.get('device') ?? 'default';
   const launchUrl = searchParams.get('link');
   const platform = await createBrowserServices({ deviceName, launchUrl, dialogs });
@@ -19,7 +21,12 @@ async function createServices(): Promise<Services> {
   if (sampleName) {
     await loadSampleJournal(platform, sampleName, origin);
   }
-  return { ...platform, cloud: null };
+  const cloud = createDevCloudServices(platform, {
+    host: hostname,
+    persistence: browserLocalPersistence,
+    appName: deviceName,
+  });
+  return { ...platform, cloud };
 }
 
 const services = createServices();

@@ -68,7 +68,7 @@ function createSpecialGames(today: IsoDate): SampleGame[] {
       ...createHomeGame(COASTAL_LEAGUE, addDays(today, -3), 'dusk'),
       scores: [3, 2],
       seatLabel: 'East Stand, row M, seat 114',
-      notes: 'Two down at half-time, then a winner in the 94th minute. Dad hugged a stranger.',
+      notes: 'A winner in the 94th minute. Dad hugged a stranger.',
       picturePaths: [...getPicturePaths(COASTAL_LEAGUE, 'dusk'), TICKET_PICTURE_PATH],
     },
     {
