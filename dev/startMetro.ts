@@ -1,14 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
+
+import { findFreePorts, isPortFree } from './emulators/ports';
 
 const PREVIEW_DIRECTORY = join(__dirname, 'preview');
 const POLL_INTERVAL_MS = 200;
 
 interface MetroOptions {
-  /** 0 selects a free port. */
+  /** Defaults to a free port. */
   port?: number;
   environment?: Record<string, string>;
   isOutputShown?: boolean;
@@ -21,15 +22,6 @@ export interface MetroServer {
   stop(): Promise<void>;
 }
 
-/** Returns `port`, or any free port if it is 0. Rejects with EADDRINUSE if `port` is in use. */
-async function resolveFreePort(port: number): Promise<number> {
-  const server = createServer().listen(port);
-  await once(server, 'listening');
-  const address = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return address.port;
-}
-
 function isResponding(url: string): Promise<boolean> {
   return fetch(`${url}/status`).then(
     response => response.ok,
@@ -39,15 +31,18 @@ function isResponding(url: string): Promise<boolean> {
 
 /** Starts Metro for the preview and for debug builds, and resolves once it accepts requests. */
 export async function startMetro({
-  port = 0,
+  port: requestedPort,
   environment = {},
   isOutputShown = false,
 }: MetroOptions = {}): Promise<MetroServer> {
-  const freePort = await resolveFreePort(port);
-  const url = `http://localhost:${freePort}`;
+  const port = requestedPort ?? (await findFreePorts(1))[0];
+  if (!(await isPortFree(port))) {
+    throw new Error(`Port ${port} is in use. Free it, or choose another with --port.`);
+  }
+  const url = `http://localhost:${port}`;
   const metroProcess = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', PREVIEW_DIRECTORY, '--port', String(freePort)],
+    [require.resolve('expo/bin/cli'), 'start', PREVIEW_DIRECTORY, '--port', String(port)],
     {
       stdio: ['ignore', isOutputShown ? 'inherit' : 'ignore', 'inherit'],
       env: {
