@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 
 import { findVenue } from '@/domain/catalogLookup';
 import { createVenue, type VenueLocation } from '@/domain/catalogRecords';
-import { MAX_CATALOG_NAME_LENGTH } from '@/domain/limits';
 import { NO_LOCATION } from '@/domain/map/venueLocation';
 import type { Venue } from '@/domain/records';
 import { normalizeWhitespace } from '@/domain/text';
@@ -11,7 +10,7 @@ import { useJournal } from '@/hooks/useJournal';
 import { useServices } from '@/hooks/useServices';
 
 import type { OptionContent } from '../OptionRow';
-import { TextField } from '../TextField';
+import { CityField } from '../venueLocation/CityField';
 import { VenueLocationField } from '../venueLocation/VenueLocationField';
 import { CatalogPicker, type RecordPickerProps } from './CatalogPicker';
 import { CreateRecordCard } from './CreateRecordCard';
@@ -42,13 +41,9 @@ export function VenuePicker(pickerProps: RecordPickerProps<Venue>): ReactElement
           createRecord={() => createVenue(venues, { ...location, name, city }, clock.getTime())}
           onSelect={pickerProps.onSelect}>
           <VenueLocationField venueName={name} location={location} onChange={setLocation} />
-          <TextField
-            label="City"
-            placeholder="Optional"
-            autoCapitalize="words"
-            maxLength={MAX_CATALOG_NAME_LENGTH}
-            value={location.city ?? ''}
-            onChangeText={text => setLocation({ ...location, city: text })}
+          <CityField
+            value={location.city}
+            onChange={text => setLocation({ ...location, city: text })}
           />
         </CreateRecordCard>
       )}

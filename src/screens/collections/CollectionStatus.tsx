@@ -1,0 +1,58 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Crown from 'lucide-react-native/icons/crown';
+import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CollectionSummary, SyncState } from '@/domain/collectionSummaries';
+import type { Role } from '@/domain/records';
+import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/theme';
+
+import { StatusTag, type StatusTagProps } from './StatusTag';
+
+const ROLE_TAGS: Record<Role, StatusTagProps> = {
+  owner: { label: 'Owner', icon: Crown },
+  editor: { label: 'Editor', icon: Pencil },
+  viewer: { label: 'Viewer', icon: Eye },
+};
+
+const SYNC_STATE_TAGS: Record<SyncState, StatusTagProps> = {
+  local: { label: 'On this phone', icon: Smartphone },
+  synced: { label: 'Synced', icon: CloudCheck },
+  pending: { label: 'Waiting to sync', icon: CloudUpload, background: 'highlight' },
+  error: { label: 'Couldn’t sync', icon: CloudAlert, background: 'errorContainer' },
+};
+
+export function CollectionStatus({ summary }: { summary: CollectionSummary }): ReactElement {
+  const { cloud } = useServices();
+  const { collection, role, syncState } = summary;
+
+  return (
+    <View style={styles.tags}>
+      {collection.isShared ? (
+        <StatusTag label="Shared" icon={Users} background="primaryContainer" />
+      ) : (
+        <StatusTag label="Private" icon={Lock} />
+      )}
+      <StatusTag {...ROLE_TAGS[role]} />
+      {cloud && <StatusTag {...SYNC_STATE_TAGS[syncState]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+});
