@@ -39,7 +39,7 @@ export const teamColors = [
   '#7D6410',
   '#2F6CB3',
   '#A83A72',
-  '#566B22',
+  '#4048A8',
   '#70452B',
 ] as const;
 
@@ -74,6 +74,12 @@ export const textStyles = {
     textTransform: 'uppercase',
   },
   // Caveat slants past its advance width; the padding keeps the last glyph from being clipped.
+  handwritingSmall: {
+    fontFamily: fonts.handwriting,
+    fontSize: 19,
+    lineHeight: 23,
+    paddingRight: 3,
+  },
   handwriting: { fontFamily: fonts.handwriting, fontSize: 22, lineHeight: 25, paddingRight: 4 },
   handwritingLarge: {
     fontFamily: fonts.handwriting,

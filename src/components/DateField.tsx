@@ -1,6 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { IsoDate } from '@/domain/records';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -42,10 +41,7 @@ export function DateField({
         icon={Calendar}
         value={value && formatDate(value, 'weekday')}
         placeholder={placeholder}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <DatePicker

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Game } from '@/domain/records';
 import { useGameSummary } from '@/hooks/useGameSummary';
-import type { Tilt } from '@/theme';
+import { spacing, type Tilt } from '@/theme';
 
 import { AppText } from './AppText';
 import { GamePicture } from './GamePicture';
@@ -31,13 +31,13 @@ export function GameCard({ game, tilt, onPress, style }: GameCardProps): ReactEl
       style={style}
       footer={
         <>
-          <ScoreLines game={game} teamNames={summary} variant="handwriting" />
-          <View style={styles.footer}>
-            <AppText variant="caption" color="textSecondary" style={styles.date}>
-              {summary.dateLabel}
-            </AppText>
-            {summary.result && <ResultBadge result={summary.result} size={BADGE_SIZE} />}
-          </View>
+          <ScoreLines game={game} teamNames={summary} variant="handwritingSmall" />
+          <AppText variant="caption" color="textSecondary" style={styles.date}>
+            {summary.dateLabel}
+          </AppText>
+          {summary.result && (
+            <ResultBadge result={summary.result} size={BADGE_SIZE} style={styles.badge} />
+          )}
         </>
       }>
       <GamePicture summary={summary} size="thumbnail" />
@@ -46,6 +46,6 @@ export function GameCard({ game, tilt, onPress, style }: GameCardProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', minHeight: BADGE_SIZE },
-  date: { flex: 1 },
+  date: { marginVertical: 2, marginRight: BADGE_SIZE },
+  badge: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

@@ -1,53 +1,90 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Path, Text } from 'react-native-svg';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
-import { colors, fonts } from '@/theme';
+import type { TeamNames } from '@/domain/gameText';
+import { colors, fonts, radius, spacing } from '@/theme';
 
 import { getTeamColor, getTeamInitials } from './teamAppearance';
 
-interface GameCoverProps {
-  homeName: string;
-  awayName: string;
+interface GameCoverProps extends TeamNames {
+  size?: 'small' | 'large';
 }
 
-const STRIPES_PATH = 'M0 0h20v120H0zM40 0h20v120H40zM80 0h20v120H80zM120 0h20v120h-20z';
-const LINES_PATH = 'M80 0v120M34 60a46 46 0 1 0 92 0a46 46 0 1 0-92 0';
-const HOME_PENNANT_PATH = 'M31 28h44v42L53 90 31 70z';
-const AWAY_PENNANT_PATH = 'M85 34h44v42l-22 20-22-20z';
+const RING_COLORS = [colors.primaryContainer, '#CCE1A9'];
+const RING_WIDTH = 20;
+const RING_SHADOWS = Array.from(
+  { length: 10 },
+  (_, index) => `0 0 0 ${(index + 1) * RING_WIDTH}px ${RING_COLORS[index % 2]}`,
+).join(', ');
 
-const outlineProps = { stroke: colors.print, strokeWidth: 2, strokeLinejoin: 'round' } as const;
-const initialsProps = {
-  fill: colors.onPrimary,
-  fontFamily: fonts.extraBold,
-  fontSize: 18,
-  textAnchor: 'middle',
-} as const;
-
-/** The picture of a game that has no photo: both teams' pennants on a field. Fills its parent. */
-export function GameCover({ homeName, awayName }: GameCoverProps): ReactElement {
+/**
+ * The picture of a game that has no photo: both teams' crests on a field. Fills its parent. The
+ * rings are shadows of one view, which keeps a grid of covers within the host view limit.
+ */
+export function GameCover({ homeName, awayName, size = 'small' }: GameCoverProps): ReactElement {
   return (
-    <Svg
-      aria-hidden
-      width="100%"
-      height="100%"
-      viewBox="0 0 160 120"
-      preserveAspectRatio="xMidYMid slice"
-      style={styles.cover}>
-      <Path d={STRIPES_PATH} fill={colors.primary} fillOpacity={0.1} />
-      <Path d={LINES_PATH} fill="none" {...outlineProps} strokeWidth={1.2} />
-      <Path d={HOME_PENNANT_PATH} fill={getTeamColor(homeName)} {...outlineProps} />
-      <Path d={AWAY_PENNANT_PATH} fill={getTeamColor(awayName)} {...outlineProps} />
-      <Text x={53} y={60} {...initialsProps}>
-        {getTeamInitials(homeName)}
-      </Text>
-      <Text x={107} y={66} {...initialsProps}>
-        {getTeamInitials(awayName)}
-      </Text>
-    </Svg>
+    <View aria-hidden style={styles.cover}>
+      <View style={styles.circle} />
+      {[homeName, awayName].map((name, index) => (
+        <Text
+          key={index}
+          allowFontScaling={false}
+          style={[
+            styles.crest,
+            styles[size],
+            index === 0 ? styles.home : styles.away,
+            { backgroundColor: getTeamColor(name) },
+          ]}>
+          {getTeamInitials(name)}
+        </Text>
+      ))}
+    </View>
   );
 }
 
+function createCrestStyle(width: number): TextStyle {
+  return {
+    width,
+    paddingBottom: width * 0.2,
+    borderWidth: Math.round(width * 0.04),
+    borderBottomLeftRadius: width / 2,
+    borderBottomRightRadius: width / 2,
+    fontSize: width * 0.38,
+    lineHeight: width * 0.95,
+  };
+}
+
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', backgroundColor: colors.primaryContainer },
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    overflow: 'hidden',
+    backgroundColor: RING_COLORS[0],
+  },
+  circle: {
+    position: 'absolute',
+    height: '72%',
+    aspectRatio: 1,
+    borderWidth: 2,
+    borderColor: colors.print,
+    borderRadius: radius.full,
+    backgroundColor: RING_COLORS[1],
+    boxShadow: RING_SHADOWS,
+  },
+  crest: {
+    borderColor: colors.print,
+    borderTopLeftRadius: radius.sm,
+    borderTopRightRadius: radius.sm,
+    color: colors.onPrimary,
+    fontFamily: fonts.extraBold,
+    textAlign: 'center',
+  },
+  small: createCrestStyle(52),
+  large: createCrestStyle(88),
+  home: { transform: [{ rotate: '-6deg' }] },
+  away: { transform: [{ rotate: '6deg' }] },
 });

@@ -16,6 +16,10 @@ export function GamePicture({ summary, size }: GamePictureProps): ReactElement {
   return summary.coverPhoto ? (
     <PhotoImage photo={summary.coverPhoto} size={size} />
   ) : (
-    <GameCover homeName={summary.homeName} awayName={summary.awayName} />
+    <GameCover
+      homeName={summary.homeName}
+      awayName={summary.awayName}
+      size={size === 'full' ? 'large' : 'small'}
+    />
   );
 }

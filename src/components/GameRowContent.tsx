@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Game } from '@/domain/records';
 import type { LabeledGameSummary } from '@/hooks/useGameSummary';
@@ -15,10 +15,15 @@ interface GameRowContentProps {
   summary: LabeledGameSummary;
 }
 
+/** Above this text scale the team names need the thumbnail's width. */
+const MAX_THUMBNAIL_FONT_SCALE = 1.5;
+
 export function GameRowContent({ game, summary }: GameRowContentProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.row}>
-      <GameThumbnail summary={summary} />
+      {fontScale <= MAX_THUMBNAIL_FONT_SCALE && <GameThumbnail summary={summary} />}
       <View style={styles.text}>
         <ScoreLines game={game} teamNames={summary} />
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>

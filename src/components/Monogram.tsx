@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View, type AccessibilityProps } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  type AccessibilityProps,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
 
 import { colors, fonts, radius } from '@/theme';
 
@@ -8,28 +14,39 @@ interface MonogramProps extends AccessibilityProps {
   text: string;
   backgroundColor: string;
   size: number;
+  style?: StyleProp<TextStyle>;
 }
 
 export function Monogram({
   text,
   backgroundColor,
   size,
+  style,
   ...accessibilityProps
 }: MonogramProps): ReactElement {
   const fontSize = Math.round(size * (text.length > 1 ? 0.38 : 0.5));
 
   return (
-    <View
-      style={[styles.circle, { width: size, height: size, backgroundColor }]}
+    <Text
+      allowFontScaling={false}
+      style={[
+        styles.circle,
+        { width: size, height: size, lineHeight: size, fontSize, backgroundColor },
+        style,
+      ]}
       {...accessibilityProps}>
-      <Text allowFontScaling={false} style={[styles.text, { fontSize }]}>
-        {text}
-      </Text>
-    </View>
+      {text}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
-  text: { color: colors.onPrimary, fontFamily: fonts.extraBold },
+  circle: {
+    flexShrink: 0,
+    overflow: 'hidden',
+    borderRadius: radius.full,
+    color: colors.onPrimary,
+    fontFamily: fonts.extraBold,
+    textAlign: 'center',
+  },
 });

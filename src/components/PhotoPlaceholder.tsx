@@ -1,6 +1,6 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { colors, spacing } from '@/theme';
 
@@ -11,22 +11,13 @@ interface PhotoPlaceholderProps {
   style: StyleProp<ViewStyle>;
 }
 
-const LANDSCAPE_PATH =
-  'M2 2h36v26H2zM2 23l10-9 9 8 6-5 11 8M26 9a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0-5 0';
+const DRAWING_SOURCE = require('../assets/photo-placeholder.svg');
 
 /** Stands in for a photo whose file is not on the device. */
 export function PhotoPlaceholder({ label, style }: PhotoPlaceholderProps): ReactElement {
   return (
     <View accessible role="img" aria-label={label} style={[styles.placeholder, style]}>
-      <Svg width="36%" height="26%" viewBox="0 0 40 30">
-        <Path
-          d={LANDSCAPE_PATH}
-          fill="none"
-          stroke={colors.borderStrong}
-          strokeWidth={1.5}
-          strokeLinejoin="round"
-        />
-      </Svg>
+      <Image source={DRAWING_SOURCE} contentFit="contain" style={styles.drawing} />
       <AppText
         variant="label"
         color="textSecondary"
@@ -49,5 +40,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
+  drawing: { width: '36%', height: '26%' },
   label: { fontSize: 11, lineHeight: 14 },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 
 import type { GameResult } from '@/domain/results';
 import { colors } from '@/theme';
@@ -12,9 +13,10 @@ const RESULT_COLORS = { win: colors.primary, loss: colors.error, draw: colors.te
 interface ResultBadgeProps {
   result: GameResult;
   size?: number;
+  style?: StyleProp<TextStyle>;
 }
 
-export function ResultBadge({ result, size = 28 }: ResultBadgeProps): ReactElement {
+export function ResultBadge({ result, size = 28, style }: ResultBadgeProps): ReactElement {
   const label = RESULT_LABELS[result];
 
   return (
@@ -25,6 +27,7 @@ export function ResultBadge({ result, size = 28 }: ResultBadgeProps): ReactEleme
       text={label[0]}
       backgroundColor={RESULT_COLORS[result]}
       size={size}
+      style={style}
     />
   );
 }

@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 interface ScoreLinesProps {
   game: Game;
   teamNames: TeamNames;
-  variant?: 'bodyStrong' | 'handwriting';
+  variant?: 'bodyStrong' | 'handwritingSmall';
 }
 
 /** One line per team. The scores have their own column, so a long name never truncates them. */

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import { colors, pressedStyle, spacing } from '@/theme';
 
@@ -39,7 +39,10 @@ export function SelectField({
       <Pressable
         role="button"
         aria-label={hasValue ? `${label}: ${value}` : label}
-        onPress={() => onPress()}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={({ pressed }) => [styles.button, pressed && pressedStyle]}>
         {leading ?? (Icon && <Icon size={20} color={colors.textSecondary} />)}
         <AppText

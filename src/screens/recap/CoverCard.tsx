@@ -40,7 +40,7 @@ export function CoverCard({ game, onAddPhotos }: CoverCardProps): ReactElement {
           )}
         </View>
       }>
-      <GameCover {...getTeamNames(teams, game)} />
+      <GameCover {...getTeamNames(teams, game)} size="large" />
     </PhotoCard>
   );
 }

@@ -28,7 +28,7 @@ export function ShareCard({
   includesSeat,
 }: ShareCardProps): ReactElement {
   const { teams } = useJournal('teams');
-  const cover = <GameCover {...getTeamNames(teams, game)} />;
+  const cover = <GameCover {...getTeamNames(teams, game)} size="large" />;
 
   return (
     <View style={styles.card}>
