@@ -1,4 +1,10 @@
-import { Marker, type Map as LeafletMap } from 'leaflet';
+import {
+  Marker,
+  type FitBoundsOptions,
+  type LatLngTuple,
+  type Layer,
+  type Map as LeafletMap,
+} from 'leaflet';
 import { MarkerClusterGroup } from 'leaflet.markercluster';
 
 import type { MapPin } from '@/domain/map/mapMessages';
@@ -6,12 +12,13 @@ import { colors, MIN_TOUCH_SIZE } from '@/theme';
 
 import { createClusterIcon, createPinIcon } from './icons';
 
-/** Leaves room for a pin above its point, the zoom buttons and the credit. */
-const FIT_PADDING = {
-  paddingTopLeft: [28, 56] as [number, number],
-  paddingBottomRight: [56, 32] as [number, number],
+/** The padding leaves room for a pin above its point, the zoom buttons and the credit. */
+const FIT_OPTIONS: FitBoundsOptions = {
+  paddingTopLeft: [28, 56],
+  paddingBottomRight: [68, 32],
+  maxZoom: 8,
+  animate: false,
 };
-const MAX_FIT_ZOOM = 8;
 
 /** Shows clustered pins. A cluster that zooming cannot separate spreads out when it is tapped. */
 export class PinLayer {
@@ -20,6 +27,8 @@ export class PinLayer {
   private readonly onPinPress: (pinId: string) => void;
   private entriesById = new Map<string, { pin: MapPin; marker: Marker }>();
   private selectedPinId: string | null = null;
+  /** A web view can load before its first layout, when no view can fit the pins. */
+  private isFitPending = false;
 
   constructor(map: LeafletMap, onPinPress: (pinId: string) => void) {
     this.map = map;
@@ -33,20 +42,31 @@ export class PinLayer {
       iconCreateFunction: cluster => createClusterIcon(cluster.getChildCount()),
       clusterLabel: cluster => `${cluster.getChildCount()} venues`,
     });
-    map.addLayer(this.clusterGroup);
+    // The plugin's types extend those of Leaflet 2, so they omit Leaflet 1's `Layer`.
+    map.addLayer(this.clusterGroup as MarkerClusterGroup & Layer);
+    map.on('resize', () => this.isFitPending && this.fitPins());
   }
 
-  setPins(pins: readonly MapPin[]): void {
+  setPins(pins: readonly MapPin[], shouldFit: boolean): void {
     const entries = pins.map(pin => ({ pin, marker: this.createMarker(pin) }));
     this.entriesById = new Map(entries.map(entry => [entry.pin.id, entry]));
     this.clusterGroup.clearLayers();
+    // Fitting after adding the markers would animate them out of their clusters.
+    if (shouldFit) {
+      this.fitPins();
+    }
     this.clusterGroup.addLayers(entries.map(entry => entry.marker));
   }
 
-  fitPins(): void {
-    if (this.entriesById.size > 0) {
-      const options = { ...FIT_PADDING, maxZoom: MAX_FIT_ZOOM, animate: false };
-      this.map.fitBounds(this.clusterGroup.getBounds(), options);
+  private fitPins(): void {
+    const points = Array.from(this.entriesById.values(), ({ pin }): LatLngTuple => [
+      pin.latitude,
+      pin.longitude,
+    ]);
+    const { x: width, y: height } = this.map.getSize();
+    this.isFitPending = width === 0 || height === 0;
+    if (points.length > 0 && !this.isFitPending) {
+      this.map.fitBounds(points, FIT_OPTIONS);
     }
   }
 

@@ -59,12 +59,9 @@ async function startPage(): Promise<void> {
   function runCommand(command: MapCommand): void {
     switch (command.type) {
       case 'setPins':
-        pinLayer.setPins(command.pins);
         // The first pins decide the view, so no tile is drawn before they arrive.
-        if (!map.hasLayer(baseLayer)) {
-          pinLayer.fitPins();
-          map.addLayer(baseLayer);
-        }
+        pinLayer.setPins(command.pins, !map.hasLayer(baseLayer));
+        map.addLayer(baseLayer);
         break;
       case 'selectPin':
         pinLayer.selectPin(command.pinId);
@@ -81,12 +78,6 @@ async function startPage(): Promise<void> {
     const { lat, lng } = latlng.wrap();
     const coordinates = { latitude: roundDegrees(lat), longitude: roundDegrees(lng) };
     postEvent({ type: 'mapPress', coordinates });
-  });
-  // A web view can load before its first layout.
-  map.on('resize', ({ oldSize }) => {
-    if (oldSize.x === 0 || oldSize.y === 0) {
-      pinLayer.fitPins();
-    }
   });
   window.addEventListener('message', event => runCommand(JSON.parse(event.data)));
   postEvent({ type: 'ready' });

@@ -22,7 +22,7 @@ interface IndexEntry {
 const POPULATION_PER_WEIGHT = 1000;
 /** A town of this size is also found by the later words of its name: "Vegas", "Tyne". */
 const MIN_WORD_INDEX_POPULATION = 15_000;
-const LATER_WORD_FACTOR = 0.1;
+const SECONDARY_KEY_FACTOR = 0.1;
 const MIN_LATER_WORD_LENGTH = 4;
 /** Towns of one name are told apart by the nearest of this many largest towns in their area. */
 const REFERENCE_TOWN_COUNT = 300;
@@ -35,15 +35,23 @@ function toTownArea({ country, countryName, regionNames }: SourceArea): TownArea
 function listEntries(town: SourceTown): IndexEntry[] {
   const weight = Math.max(1, Math.round(town.population / POPULATION_PER_WEIGHT));
   const aliases = TOWN_ALIASES[town.area.country]?.[town.name] ?? [];
-  const entries = [town.name, ...aliases].map(name => ({ town, key: toSearchKey(name), weight }));
-  const words = town.population >= MIN_WORD_INDEX_POPULATION ? entries[0].key.split(' ') : [];
-  words.forEach((word, wordIndex) => {
-    if (wordIndex > 0 && word.length >= MIN_LATER_WORD_LENGTH) {
-      const key = words.slice(wordIndex).join(' ');
-      entries.push({ town, key, weight: Math.ceil(weight * LATER_WORD_FACTOR) });
-    }
-  });
-  return entries.filter(({ key }) => key !== '');
+  const words = toSearchKey(town.name).split(' ');
+  const laterKeys = words.flatMap((word, wordIndex) =>
+    wordIndex > 0 &&
+    word.length >= MIN_LATER_WORD_LENGTH &&
+    town.population >= MIN_WORD_INDEX_POPULATION
+      ? words.slice(wordIndex).join(' ')
+      : [],
+  );
+  const secondaryWeight = Math.ceil(weight * SECONDARY_KEY_FACTOR);
+  return [
+    { town, key: words.join(' '), weight },
+    ...[...aliases.map(toSearchKey), ...laterKeys].map(key => ({
+      town,
+      key,
+      weight: secondaryWeight,
+    })),
+  ].filter(({ key }) => key !== '');
 }
 
 function findNearbyName(town: SourceTown, referenceTowns: SourceTown[]): string {
@@ -72,7 +80,7 @@ function findNearbyNames(towns: SourceTown[]): Map<SourceTown, string> {
   return nearbyNames;
 }
 
-/** Leaves out districts, so that the nearest town to a point is the city and not its quarter. */
+/** Leaves out districts, so that a point belongs to a city and not to its quarter. */
 function buildOffsetsByCell(offsetsByTown: Map<SourceTown, number>): TownIndex['offsetsByCell'] {
   const entries = [...offsetsByTown].filter(([town]) => !town.isDistrict);
   return Object.fromEntries(

@@ -33,6 +33,7 @@ export function mergeCatalogRecords(
   kind: CatalogKind,
   source: CatalogRecord,
   target: CatalogRecord,
+  sourceChanges: Partial<CatalogRecord> = {},
 ): void {
   if (source.id === target.id) {
     throw new RangeError(`source and target have the same id ${source.id}`);
@@ -47,7 +48,8 @@ export function mergeCatalogRecords(
     );
   }
 
-  updateCatalogRecord(transaction, kind, target, getMergeChanges(source, target));
+  const targetChanges = getMergeChanges({ ...source, ...sourceChanges }, target);
+  updateCatalogRecord(transaction, kind, target, targetChanges);
   for (const game of games) {
     // Unlike `canEditGames`, this includes the restorable games of a deleted collection.
     if (getRole(journal, game.collectionId) !== 'viewer' && !headToHeadGames.includes(game)) {

@@ -80,8 +80,9 @@ export function createCatalogActions({ storage }: StoreContext): CatalogActions 
 
     mergeRecords: (kind, sourceId, targetId, sourceChanges) =>
       repository.runTransaction(transaction => {
-        const source = { ...readRecord(transaction, kind, sourceId), ...sourceChanges };
-        mergeCatalogRecords(transaction, kind, source, readRecord(transaction, kind, targetId));
+        const source = readRecord(transaction, kind, sourceId);
+        const target = readRecord(transaction, kind, targetId);
+        mergeCatalogRecords(transaction, kind, source, target, sourceChanges);
       }),
   };
 }

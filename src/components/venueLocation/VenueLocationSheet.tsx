@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { loadTownIndex } from '@/assets/mapData';
 import type { VenueLocation } from '@/domain/catalogRecords';
 import type { Coordinates } from '@/domain/map/coordinates';
-import { findNearestTown } from '@/domain/map/findNearestTown';
+import { findTownAt } from '@/domain/map/findTownAt';
 import type { MapPin } from '@/domain/map/mapMessages';
 import {
   getCoordinates,
@@ -54,7 +54,7 @@ export function VenueLocationSheet({
 
   /** Starts from `baseLocation`, so a city inferred from one tap does not outlast the next. */
   function getLocationAt(coordinates: Coordinates): VenueLocation {
-    return moveLocation(baseLocation, coordinates, findNearestTown(loadTownIndex(), coordinates));
+    return moveLocation(baseLocation, coordinates, findTownAt(loadTownIndex(), coordinates));
   }
 
   function showSearchResult(result: VenueLocation): void {

@@ -32,13 +32,13 @@ export function getTownLocation(town: Town): VenueLocation {
 }
 
 /**
- * Returns `location` at `coordinates`. `nearestTown` fills a missing city or country, and replaces
+ * Returns `location` at `coordinates`. `town` fills a missing city or country, and replaces
  * both after a move of more than `MAX_ADJUSTMENT_KM`.
  */
 export function moveLocation(
   location: VenueLocation,
   coordinates: Coordinates,
-  nearestTown: Town | null,
+  town: Town | null,
 ): VenueLocation {
   const previousCoordinates = getCoordinates(location);
   const isRelocated =
@@ -46,8 +46,8 @@ export function moveLocation(
     estimateDistanceKm(previousCoordinates, coordinates) > MAX_ADJUSTMENT_KM;
   const { city, country } = isRelocated ? NO_LOCATION : location;
   return {
-    city: city ?? nearestTown?.name ?? null,
-    country: country ?? nearestTown?.country ?? null,
+    city: city ?? town?.name ?? null,
+    country: country ?? town?.country ?? null,
     ...coordinates,
   };
 }

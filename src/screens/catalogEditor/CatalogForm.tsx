@@ -1,0 +1,74 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Merge from 'lucide-react-native/icons/merge';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Section } from '@/components/Section';
+import { TextField } from '@/components/TextField';
+import type { CatalogRecord } from '@/domain/records';
+import { formatCount } from '@/domain/text';
+
+import { MergeTargetSheet } from './MergeTargetSheet';
+import { MetadataFields } from './MetadataFields';
+import { useCatalogForm, type CatalogFormProps } from './useCatalogForm';
+
+export function CatalogForm(props: CatalogFormProps): ReactElement {
+  const form = useCatalogForm(props);
+  const [isMergeSheetOpen, setIsMergeSheetOpen] = useState(false);
+  const { kind, record, catalog } = props;
+  const gameCount = catalog.gameCounts.get(record.id) ?? 0;
+
+  function selectMergeTarget(target: CatalogRecord): void {
+    setIsMergeSheetOpen(false);
+    form.mergeRecord(target);
+  }
+
+  return (
+    <ScrollScreen
+      footer={<Button label={`Save ${kind}`} isBusy={form.isSaving} onPress={form.saveRecord} />}>
+      <TextField
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        value={form.values.name}
+        error={form.nameError ?? undefined}
+        onChangeText={name => form.updateValues({ name })}
+      />
+      <MetadataFields values={form.values} onChange={form.updateValues} />
+      <Section title="Tidy up">
+        <ListGroup>
+          <ListRow
+            icon={Merge}
+            title={`Merge into another ${kind}`}
+            subtitle="If you have it twice, under two spellings"
+            onPress={() => setIsMergeSheetOpen(true)}
+          />
+          {!record.isHidden && (
+            <ListRow
+              icon={EyeOff}
+              title={`Hide this ${kind}`}
+              subtitle={
+                gameCount > 0
+                  ? `Not while it’s in ${formatCount(gameCount, 'game')}`
+                  : 'You can show it again from Favourites'
+              }
+              hasChevron={false}
+              isDisabled={gameCount > 0}
+              onPress={form.hideRecord}
+            />
+          )}
+        </ListGroup>
+      </Section>
+      {isMergeSheetOpen && (
+        <MergeTargetSheet
+          {...props}
+          onSelect={selectMergeTarget}
+          onClose={() => setIsMergeSheetOpen(false)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { OptionSheet } from '@/components/OptionSheet';
+import { getCatalogSections } from '@/domain/catalog/catalogSections';
+import { describeCatalogRecord } from '@/domain/catalog/catalogText';
+import type { CatalogRecord } from '@/domain/records';
+
+import type { CatalogFormProps } from './useCatalogForm';
+
+interface MergeTargetSheetProps extends CatalogFormProps {
+  onSelect: (target: CatalogRecord) => void;
+  onClose: () => void;
+}
+
+export function MergeTargetSheet({
+  kind,
+  record,
+  catalog: { records, gameCounts },
+  onSelect,
+  onClose,
+}: MergeTargetSheetProps): ReactElement {
+  const options = useMemo(() => {
+    const { favorites, others } = getCatalogSections(records);
+    return [...favorites, ...others]
+      .filter(target => target.id !== record.id)
+      .map(target => ({
+        value: target,
+        label: target.name,
+        description: describeCatalogRecord(target, gameCounts.get(target.id)),
+        isFavorite: target.isFavorite,
+      }));
+  }, [gameCounts, record.id, records]);
+
+  return (
+    <OptionSheet
+      title={`Merge “${record.name}” into`}
+      options={options}
+      emptyMessage={`You have no other ${kind} to merge it into.`}
+      onSelect={onSelect}
+      onClose={onClose}
+    />
+  );
+}
