@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const baseConfig = require('./jest.base.config');
 const emulatorProjects = require('./jest.emulators.config');
 
@@ -21,4 +23,8 @@ const appProject = {
   ],
 };
 
-module.exports = { projects: [appProject, ...specializedProjects] };
+module.exports = {
+  projects: [appProject, ...specializedProjects],
+  // Jest's default is one worker on two cores. The cap limits the load on the shared emulators.
+  maxWorkers: Math.min(availableParallelism(), 4),
+};
