@@ -2,6 +2,7 @@ import { MS_PER_DAY } from './dates';
 import type { Journal } from './journal';
 import { hasOwnDeletion } from './photos';
 import type { Deletion, Game, IsoDateTime, Photo, Profile } from './records';
+import { compareGamesNewestFirst } from './sortGames';
 import { getSyncQueueEntryId } from './syncRecords';
 import { compareStrings } from './text';
 
@@ -34,7 +35,10 @@ export function listRecoverableGames(
         countDaysLeft(game.deletedAt, time) > 0 &&
         !journal.syncQueue.get(getSyncQueueEntryId('game', game.id))?.isPurgeRequested,
     )
-    .sort((left, right) => compareStrings(right.deletedAt, left.deletedAt));
+    .sort(
+      (left, right) =>
+        compareStrings(right.deletedAt, left.deletedAt) || compareGamesNewestFirst(left, right),
+    );
 }
 
 /**
