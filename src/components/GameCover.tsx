@@ -12,10 +12,14 @@ interface GameCoverProps extends TeamNames {
 
 const RING_COLORS = [colors.primaryContainer, '#CCE1A9'];
 const RING_WIDTH = 20;
-const RING_SHADOWS = Array.from(
-  { length: 10 },
-  (_, index) => `0 0 0 ${(index + 1) * RING_WIDTH}px ${RING_COLORS[index % 2]}`,
-).join(', ');
+const RING_SHADOWS = { small: createRingShadows(2), large: createRingShadows(8) };
+
+function createRingShadows(ringCount: number): string {
+  return Array.from(
+    { length: ringCount },
+    (_, index) => `0 0 0 ${(index + 1) * RING_WIDTH}px ${RING_COLORS[index % 2]}`,
+  ).join(', ');
+}
 
 /**
  * The picture of a game that has no photo: both teams' crests on a field. Fills its parent. The
@@ -24,7 +28,7 @@ const RING_SHADOWS = Array.from(
 export function GameCover({ homeName, awayName, size = 'small' }: GameCoverProps): ReactElement {
   return (
     <View aria-hidden style={styles.cover}>
-      <View style={styles.circle} />
+      <View style={[styles.circle, { boxShadow: RING_SHADOWS[size] }]} />
       {[homeName, awayName].map((name, index) => (
         <Text
           key={index}
@@ -73,7 +77,6 @@ const styles = StyleSheet.create({
     borderColor: colors.print,
     borderRadius: radius.full,
     backgroundColor: RING_COLORS[1],
-    boxShadow: RING_SHADOWS,
   },
   crest: {
     borderColor: colors.print,
