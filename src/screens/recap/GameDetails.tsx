@@ -26,7 +26,7 @@ export function GameDetails({ game }: { game: Game }): ReactElement {
       <SwitchRow
         icon={Ticket}
         title="I was there"
-        subtitle="Counts in your stats and on your map"
+        subtitle="Counts in your stats and map"
         value={isMarkedAttended(journal, game)}
         onValueChange={isAttended =>
           runAction('Couldn’t save the change', () => setAttendance(game.id, isAttended))
