@@ -21,7 +21,7 @@ const SCREEN_ROUTES: Record<string, ScreenRoute> = {
   history: { tabName: 'History' },
   gallery: { tabName: 'Gallery' },
   stats: { tabName: 'Stats' },
-  map: { tabName: 'Stats', buttonNames: [/venue map/i] },
+  map: { tabName: 'Stats', buttonNames: [/map/i] },
   settings: { tabName: 'Settings' },
 };
 
