@@ -6,7 +6,7 @@ it.each([
   ['[]?.toSorted()', 'toSorted'],
   ['new Intl.PluralRules()', 'Intl.PluralRules'],
   ['crypto.randomUUID()', 'crypto.randomUUID'],
-  ['new AbortController().signal.throwIfAborted()', 'throwIfAborted'],
+  ['new AbortController().signal.throwIfAborted()', 'signal.throwIfAborted'],
   ['new Map().values().filter(Boolean)', 'Iterator.prototype.filter'],
 ])('finds the missing API in %s', (code, apiName) => {
   expect(findMissingApis(code)).toMatchObject([{ apiName, isFeatureTest: false }]);
@@ -14,6 +14,7 @@ it.each([
 
 it.each([
   'new TextDecoder("utf-8", { fatal: true })',
+  '[].map(task => task.throwIfAborted())',
   'Object.values({}).filter(Boolean)',
   '[].map(document => document.location)',
 ])('finds nothing in %s', code => {

@@ -57,8 +57,9 @@ function getMissingMemberName({ object, property, computed }: MemberNode): strin
   if (computed || !types.isIdentifier(property)) {
     return null;
   }
-  if (types.isIdentifier(object) && MISSING_MEMBERS.has(`${object.name}.${property.name}`)) {
-    return `${object.name}.${property.name}`;
+  const receiver = types.isMemberExpression(object) ? object.property : object;
+  if (types.isIdentifier(receiver) && MISSING_MEMBERS.has(`${receiver.name}.${property.name}`)) {
+    return `${receiver.name}.${property.name}`;
   }
   if (MISSING_ITERATOR_METHODS.has(property.name) && isIteratorCall(object)) {
     return `Iterator.prototype.${property.name}`;

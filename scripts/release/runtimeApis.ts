@@ -37,20 +37,19 @@ export const AVAILABLE_GLOBALS = new Set([
   ...POLYFILLED_GLOBALS,
 ]);
 
-/** Standard members that an available global lacks. */
+/** Missing members, matched by the name of the global or variable that holds them. */
 export const MISSING_MEMBERS = new Set(
   splitNames(`
   AbortSignal.abort Array.fromAsync Intl.DisplayNames Intl.DurationFormat Intl.ListFormat
   Intl.Locale Intl.PluralRules Intl.RelativeTimeFormat Intl.Segmenter Intl.supportedValuesOf
   JSON.rawJSON Map.groupBy Math.f16round Math.sumPrecise Object.groupBy RegExp.escape
-  Uint8Array.fromBase64 Uint8Array.fromHex crypto.randomUUID crypto.subtle`),
+  Uint8Array.fromBase64 Uint8Array.fromHex crypto.randomUUID crypto.subtle signal.throwIfAborted`),
 );
 
 /** Missing instance methods whose names are distinctive enough to match without type information. */
 export const MISSING_METHODS = new Set(
   splitNames(`
-  formatRange formatRangeToParts getOrInsert getOrInsertComputed throwIfAborted toSorted
-  transferToFixedLength`),
+  formatRange formatRangeToParts getOrInsert getOrInsertComputed toSorted transferToFixedLength`),
 );
 
 export const MISSING_ITERATOR_METHODS = new Set(
