@@ -1,7 +1,8 @@
 import { isGameAttended } from './attendance';
-import type { Journal } from './journal';
+import { getYearGames } from './calendar/monthGames';
+import type { Catalog, Journal } from './journal';
 import type { Game, IsoDate } from './records';
-import { getGameSeason } from './seasons';
+import { getGameSeason, getSeasonStartYear } from './seasons';
 
 /** Every property that is set must match. */
 export interface GameFilter {
@@ -24,6 +25,12 @@ export function filterGames(
 ): readonly Game[] {
   const { collectionId, teamId, leagueId, venueId, season, isAttendedOnly } = filter;
   let games = journal.activeGames;
+  if (season) {
+    const startYear = getSeasonStartYear(season);
+    games = getYearGames(games, startYear, startYear + 1).filter(
+      game => getGameSeason(journal.leagues, game) === season,
+    );
+  }
   if (collectionId) {
     games = games.filter(game => game.collectionId === collectionId);
   }
@@ -36,8 +43,21 @@ export function filterGames(
   if (venueId) {
     games = games.filter(game => game.venueId === venueId);
   }
-  if (season) {
-    games = games.filter(game => getGameSeason(journal.leagues, game) === season);
-  }
   return isAttendedOnly ? games.filter(game => isGameAttended(journal, game, today)) : games;
+}
+
+/** Returns `filter` without the ids of records that have left the journal since it was chosen. */
+export function removeStaleIds(
+  journal: Catalog & Pick<Journal, 'collections'>,
+  filter: GameFilter,
+): GameFilter {
+  const { collectionId = '', teamId = '', leagueId = '', venueId = '' } = filter;
+  const collection = journal.collections.get(collectionId);
+  return {
+    ...filter,
+    collectionId: collection?.deletedAt === null ? collectionId : undefined,
+    teamId: journal.teams.get(teamId)?.id,
+    leagueId: journal.leagues.get(leagueId)?.id,
+    venueId: journal.venues.get(venueId)?.id,
+  };
 }
