@@ -1,9 +1,10 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator } from 'firebase/firestore';
 
 import type { CloudConnection, CloudServices } from '@/api/CloudServices';
 import { createCloudConnection } from '@/api/createCloudConnection';
+import { createFirestore, type FirebaseClient } from '@/api/FirebaseClient';
 import { FirestorePushService } from '@/api/FirestorePushService';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
@@ -23,27 +24,35 @@ interface DevCloudOptions {
   appName?: string;
 }
 
+export function createEmulatorClient({
+  host,
+  ports = DEV_EMULATOR_PORTS,
+  persistence,
+  appName,
+}: DevCloudOptions): FirebaseClient {
+  const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, appName);
+  const auth = initializeAuth(app, { persistence });
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  const firestore = createFirestore(app);
+  connectFirestoreEmulator(firestore, host, ports.firestore);
+  return { auth, firestore, functionsUrl: getEmulatorFunctionsUrl(host, ports.functions) };
+}
+
 /** Returns services that use the Firebase emulators and the test logins. */
 export function createDevCloudServices(
   platform: PlatformServices,
-  { host, ports = DEV_EMULATOR_PORTS, persistence, appName }: DevCloudOptions,
+  options: DevCloudOptions,
 ): CloudServices {
-  const functionsUrl = getEmulatorFunctionsUrl(host, ports.functions);
-
   function connectToEmulators(): CloudConnection {
-    const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, appName);
-    const auth = initializeAuth(app, { persistence });
-    connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-    const firestore = getFirestore(app);
-    connectFirestoreEmulator(firestore, host, ports.firestore);
-    const client = { auth, firestore, functionsUrl };
+    const client = createEmulatorClient(options);
     return createCloudConnection(platform, client, new FirestorePushService(platform, client));
   }
 
+  const { host, ports = DEV_EMULATOR_PORTS } = options;
   let connection: CloudConnection | undefined;
   return {
     identityProviders: TEST_IDENTITY_PROVIDERS,
-    functionsUrl,
+    functionsUrl: getEmulatorFunctionsUrl(host, ports.functions),
     getConnection: () => (connection ??= connectToEmulators()),
   };
 }

@@ -39,6 +39,15 @@ export class RefusedError extends UserFacingError {
   }
 }
 
+/** A document on the server fails validation, so this release must not overwrite it. */
+export class InvalidDocumentError extends UserFacingError {
+  override name = 'InvalidDocumentError';
+
+  constructor() {
+    super('This was changed by a newer version of Bleacherbook. Update the app, then try again.');
+  }
+}
+
 export function isRefusal(error: unknown, reason: RefusalReason): boolean {
   return error instanceof RefusedError && error.reason === reason;
 }

@@ -1,12 +1,12 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth, type Persistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 
 import type { KeyValueStorage } from '@/platform/KeyValueStorage';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
 import type { CloudConnection } from './CloudServices';
 import { createCloudConnection } from './createCloudConnection';
+import { createFirestore } from './FirebaseClient';
 import { FirestorePushService } from './FirestorePushService';
 
 /** Keeps the Firebase session in `storage`, so that it outlives the process. */
@@ -27,7 +27,7 @@ export function connectToProject(
   const persistence = createPhonePersistence(platform.keyValueStorage);
   const client = {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: createFirestore(app),
     functionsUrl,
   };
   return createCloudConnection(platform, client, new FirestorePushService(platform, client));

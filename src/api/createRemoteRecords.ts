@@ -14,11 +14,10 @@ import {
 
 import { parseDocument } from '@/domain/cloud/documentSchemas';
 import { COLLECTIONS_PATH, getCollectionSubpath } from '@/domain/cloud/paths';
-import { UserFacingError } from '@/domain/errors';
 import type { Clock } from '@/platform/Clock';
 
 import { applyTimeout } from './applyTimeout';
-import { RefusedError, throwCloudError } from './cloudErrors';
+import { InvalidDocumentError, RefusedError, throwCloudError } from './cloudErrors';
 import type { FirebaseClient } from './FirebaseClient';
 import type { Observer, RawDocument, RemoteRecords, RemoteTransaction } from './RemoteRecords';
 import { subscribeToChanges, toRawDocument } from './subscribeToChanges';
@@ -32,9 +31,7 @@ function wrapTransaction(firestore: Firestore, transaction: Transaction): Remote
       const data = (await transaction.get(doc(firestore, path, id))).data();
       const document = data ? parseDocument(kind, data) : null;
       if (data && !document) {
-        throw new UserFacingError(
-          'This was changed by a newer version of Bleacherbook. Update the app, then try again.',
-        );
+        throw new InvalidDocumentError();
       }
       return document;
     },

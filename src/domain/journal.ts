@@ -45,6 +45,7 @@ export function createProfile(deviceId: string): Profile {
     signedInUserId: null,
     accountUserId: null,
     lastBackupAt: null,
+    lastRestoredAt: null,
   };
 }
 

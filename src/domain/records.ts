@@ -133,6 +133,8 @@ export interface Profile {
   /** The account to which the first sign-in bound this journal. Signing out keeps it. */
   accountUserId: string | null;
   lastBackupAt: IsoDateTime | null;
+  /** When Replace or Merge last inserted a record, in milliseconds since the Unix epoch. */
+  lastRestoredAt: number | null;
 }
 
 export interface CatalogRecordByKind {
@@ -141,6 +143,7 @@ export interface CatalogRecordByKind {
   venue: Venue;
 }
 export type CatalogKind = keyof CatalogRecordByKind;
+export const CATALOG_KINDS: readonly CatalogKind[] = ['team', 'league', 'venue'];
 export type CatalogRecord = CatalogRecordByKind[CatalogKind];
 
 /** The records that sync, without their device-local fields. */

@@ -12,6 +12,8 @@ export interface SyncQueueEntry {
   version: number;
   /** True from the creation of the record until its first upload starts. */
   isLocalOnly: boolean;
+  /** True from the start of the record's first upload until the server is seen to have it. */
+  isUnconfirmed?: boolean;
   /** When the user explicitly restored the record, in milliseconds since the Unix epoch. */
   restoredAt: number | null;
   /** Whether the server must purge the record once its deletion has uploaded. */
@@ -22,6 +24,7 @@ export interface SyncQueueEntry {
 
 /** The server time up to which one Firestore query has been downloaded. */
 export interface SyncCursor {
+  /** The path of the Firestore collection. */
   id: string;
   /** Milliseconds since the Unix epoch. */
   syncedAt: number;
@@ -35,4 +38,11 @@ export interface SyncNotice {
 
 export function getSyncQueueEntryId(kind: SyncedKind, recordId: string): string {
   return `${kind}:${recordId}`;
+}
+
+/** Returns whether the server may lack the record, as opposed to only its latest edit. */
+export function isUnsent(entry: SyncQueueEntry | undefined): boolean {
+  return (
+    entry !== undefined && (entry.isLocalOnly || entry.isUnconfirmed || entry.restoredAt !== null)
+  );
 }

@@ -44,6 +44,10 @@ export class JournalTransaction {
     return change.isRemoved ? undefined : change.record;
   }
 
+  findQueueEntry(kind: SyncedKind, recordId: string): SyncQueueEntry | undefined {
+    return this.findRecord('syncQueueEntry', getSyncQueueEntryId(kind, recordId));
+  }
+
   /** Stores `record` without queuing an upload. */
   putRecord<Kind extends StoredKind>(kind: Kind, record: StoredRecordByKind[Kind]): void {
     this.changes.set(`${kind}:${record.id}`, { kind, record, isRemoved: false } as RecordChange);
@@ -52,10 +56,7 @@ export class JournalTransaction {
   /** Removes `record` and its sync queue entry from this device only. */
   removeRecord<Kind extends StoredKind>(kind: Kind, record: StoredRecordByKind[Kind]): void {
     this.changes.set(`${kind}:${record.id}`, { kind, record, isRemoved: true } as RecordChange);
-    const entry = this.findRecord(
-      'syncQueueEntry',
-      getSyncQueueEntryId(kind as SyncedKind, record.id),
-    );
+    const entry = this.findQueueEntry(kind as SyncedKind, record.id);
     if (entry) {
       this.removeRecord('syncQueueEntry', entry);
     }

@@ -9,7 +9,7 @@ import type { PlatformServices } from '@/platform/PlatformServices';
 type FileServices = Pick<PlatformServices, 'fileSystem' | 'imageEncoder'>;
 type PhotoLocation = Pick<Photo, 'localUri'>;
 
-const PHOTO_VARIANTS: PhotoVariant[] = ['full', 'thumbnail'];
+export const PHOTO_VARIANTS: PhotoVariant[] = ['full', 'thumbnail'];
 const MAX_LONG_EDGE: Record<PhotoVariant, number> = { full: 2048, thumbnail: 480 };
 /** Room for one image, its temporary copies, and the records that name it. */
 const MIN_FREE_BYTES = 20 * 1024 * 1024;

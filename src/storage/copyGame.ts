@@ -2,7 +2,7 @@ import { isMarkedAttended } from '@/domain/attendance';
 import { NO_DELETION } from '@/domain/deletion';
 import { deriveId } from '@/domain/ids';
 import { isLocalOnly } from '@/domain/isLocalOnly';
-import { getGamePhotos, getInitialUploadState, toLocalPhoto } from '@/domain/photos';
+import { findPhoto, getGamePhotos, getInitialUploadState, toLocalPhoto } from '@/domain/photos';
 import type { Game, Photo } from '@/domain/records';
 
 import type { JournalStorage } from './JournalStorage';
@@ -16,6 +16,8 @@ export interface GameCopyRequest {
   /** The id of the copy. Its photos' ids derive from it. */
   copyId: string;
   collectionId: string;
+  /** Set if the copy carries out an explicit restore; see `SyncQueueEntry`. */
+  restoredAt?: number | null;
 }
 
 /**
@@ -35,17 +37,21 @@ export async function downloadGameImages(
   }
 }
 
-/** Saves an undeleted copy of a game and its photos, as created by the user. */
+/** Saves an undeleted copy of a game and its photos, as created by the user. Keeps existing copies. */
 export async function copyGame(
   transaction: JournalTransaction,
   photoFiles: PhotoFileStore,
-  { game, photos, copyId, collectionId }: GameCopyRequest,
+  { game, photos, copyId, collectionId, restoredAt = null }: GameCopyRequest,
 ): Promise<void> {
   const { profile } = transaction;
   const copyFields = { ...NO_DELETION, createdBy: profile.accountUserId };
-  transaction.insertRecord('game', { ...game, ...copyFields, id: copyId, collectionId });
-  if (!isMarkedAttended(transaction.journal, game)) {
-    saveAttendance(transaction, copyId, false);
+  const queueOptions = { isLocalOnly: true, restoredAt };
+  if (!transaction.findRecord('game', copyId)) {
+    const gameCopy = { ...game, ...copyFields, id: copyId, collectionId };
+    transaction.saveRecord('game', gameCopy, queueOptions);
+    if (!isMarkedAttended(transaction.journal, game)) {
+      saveAttendance(transaction, copyId, false);
+    }
   }
   for (const photo of photos) {
     const photoCopy = toLocalPhoto(
@@ -58,7 +64,9 @@ export async function copyGame(
       },
       getInitialUploadState(profile),
     );
-    await photoFiles.copyFiles(photo, photoCopy);
-    transaction.insertRecord('photo', photoCopy);
+    if (!findPhoto(transaction.journal, copyId, photoCopy.id)) {
+      await photoFiles.copyFiles(photo, photoCopy);
+      transaction.saveRecord('photo', photoCopy, queueOptions);
+    }
   }
 }

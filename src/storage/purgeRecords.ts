@@ -2,10 +2,11 @@ import { countDaysLeft } from '@/domain/deletion';
 import { isLocalOnly } from '@/domain/isLocalOnly';
 import { getStoredPhotos, hasOwnDeletion, listAllPhotos } from '@/domain/photos';
 import type { Deletion, Game, Photo } from '@/domain/records';
-import { getSyncQueueEntryId } from '@/domain/syncRecords';
+import { isUnsent } from '@/domain/syncRecords';
 
 import type { JournalStorage } from './JournalStorage';
 import type { JournalTransaction } from './JournalTransaction';
+import { removePhotoFiles } from './removePhotoFiles';
 import type { StoredRecordByKind } from './storedRecords';
 
 function isExpired({ deletedAt }: Deletion, time: number): boolean {
@@ -21,7 +22,7 @@ export function requestPurge<Kind extends 'game' | 'photo'>(
   kind: Kind,
   record: StoredRecordByKind[Kind],
 ): void {
-  const entry = transaction.findRecord('syncQueueEntry', getSyncQueueEntryId(kind, record.id));
+  const entry = transaction.findQueueEntry(kind, record.id);
   if (record.deletedOnDeviceId === transaction.profile.deviceId && !entry?.isPurgeRequested) {
     transaction.enqueueRecord(kind, record, { isPurgeRequested: true });
   }
@@ -32,7 +33,11 @@ function purgeGameRecords(transaction: JournalTransaction, game: Game): readonly
   const photos = getStoredPhotos(transaction.journal, game.id);
   if (!isLocalOnly(transaction.journal, 'game', game.id)) {
     requestPurge(transaction, 'game', game);
-    return photos.filter(photo => photo.uploadState === 'uploaded');
+    return photos.filter(
+      photo =>
+        photo.uploadState === 'uploaded' &&
+        !isUnsent(transaction.findQueueEntry('photo', photo.id)),
+    );
   }
   photos.forEach(photo => transaction.removeRecord('photo', photo));
   const attendance = transaction.findRecord('attendance', game.id);
@@ -54,23 +59,17 @@ function purgePhotoRecord(transaction: JournalTransaction, photo: Photo): Photo[
 }
 
 /** Permanently removes a deleted game and its files. Does nothing if it has been restored. */
-export async function purgeGame(
-  { repository, photoFiles }: JournalStorage,
-  gameId: string,
-): Promise<void> {
-  const photos = await repository.runTransaction(transaction => {
+export async function purgeGame(storage: JournalStorage, gameId: string): Promise<void> {
+  const photos = await storage.repository.runTransaction(transaction => {
     const game = transaction.journal.games.get(gameId);
     return game?.deletedAt ? purgeGameRecords(transaction, game) : [];
   });
-  await photoFiles.removeFiles(photos);
+  await removePhotoFiles(storage, photos);
 }
 
 /** Permanently removes the games and photos whose retention period has ended, with their files. */
-export async function purgeExpiredRecords({
-  repository,
-  photoFiles,
-}: JournalStorage): Promise<void> {
-  const photos = await repository.runTransaction(transaction => {
+export async function purgeExpiredRecords(storage: JournalStorage): Promise<void> {
+  const photos = await storage.repository.runTransaction(transaction => {
     const { journal, time } = transaction;
     const expiredPhotos = listAllPhotos(journal).filter(
       photo => hasOwnDeletion(photo) && isExpired(photo, time),
@@ -81,5 +80,5 @@ export async function purgeExpiredRecords({
       ...expiredGames.flatMap(game => purgeGameRecords(transaction, game)),
     ];
   });
-  await photoFiles.removeFiles(photos);
+  await removePhotoFiles(storage, photos);
 }

@@ -26,7 +26,9 @@ export async function restoreGame(storage: JournalStorage, gameId: string): Prom
       ? game.collectionId
       : ensureDefaultCollection(transaction).id;
     if (collectionId === game.collectionId || isLocalOnly(journal, 'game', gameId)) {
-      const queueOptions = { restoredAt: time, isPurgeRequested: false };
+      // The clock may have been set back since the deletion.
+      const restoredAt = Math.max(time, game.fieldUpdatedAt.deletion);
+      const queueOptions = { restoredAt, isPurgeRequested: false };
       transaction.updateRecord('game', game, { ...NO_DELETION, collectionId }, queueOptions);
       return gameId;
     }

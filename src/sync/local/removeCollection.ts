@@ -1,0 +1,84 @@
+import { getCollectionPath } from '@/domain/cloud/paths';
+import type { Journal } from '@/domain/journal';
+import { getGamePhotos } from '@/domain/photos';
+import type { Game } from '@/domain/records';
+import { getRole } from '@/domain/roles';
+import { isUnsent } from '@/domain/syncRecords';
+import type { JournalTransaction } from '@/storage/JournalTransaction';
+
+import { runLocalTransaction, runRemovalTransaction, type LocalContext } from '../SyncContext';
+import { hasUnsentImage } from '../upload/uploadQueue';
+import { removeUnusedEmbeddedRecords } from './embeddedRecords';
+import { removeGame } from './removeGame';
+import { rescueGames, type RescueCause, type UnsentGame } from './rescueGames';
+
+/** Bounds the disk space that copies take before their originals are removed. */
+const GAMES_PER_TRANSACTION = 50;
+
+export function listCollectionGames(journal: Journal, collectionId: string): Game[] {
+  return [...journal.games.values()].filter(game => game.collectionId === collectionId);
+}
+
+function getRescueCause(transaction: JournalTransaction, collectionId: string): RescueCause {
+  const { journal } = transaction;
+  const isRestored =
+    getRole(journal, collectionId) === 'owner' ||
+    listCollectionGames(journal, collectionId).some(
+      game => transaction.findQueueEntry('game', game.id)?.restoredAt,
+    );
+  return isRestored ? 'restoreRefused' : 'accessEnded';
+}
+
+function listUnsentWork(transaction: JournalTransaction, game: Game): UnsentGame[] {
+  const photos = getGamePhotos(transaction.journal, game.id);
+  if (isUnsent(transaction.findQueueEntry('game', game.id))) {
+    return [{ game, photos }];
+  }
+  const unsentPhotos = photos.filter(photo => {
+    const entry = transaction.findQueueEntry('photo', photo.id);
+    return entry && (isUnsent(entry) || hasUnsentImage(photo));
+  });
+  return unsentPhotos.length > 0 ? [{ game, photos: unsentPhotos }] : [];
+}
+
+function removeCursors(transaction: JournalTransaction, collectionId: string): void {
+  [...transaction.journal.syncCursors.values()]
+    .filter(cursor => cursor.id.startsWith(`${getCollectionPath(collectionId)}/`))
+    .forEach(cursor => transaction.removeRecord('syncCursor', cursor));
+}
+
+function removeEmptyCollection(transaction: JournalTransaction, collectionId: string): void {
+  const { collections, participants } = transaction.journal;
+  const collection = collections.get(collectionId);
+  removeUnusedEmbeddedRecords(transaction);
+  [...participants.values()]
+    .filter(participant => participant.collectionId === collectionId)
+    .forEach(participant => transaction.removeRecord('participant', participant));
+  if (collection) {
+    transaction.removeRecord('collection', collection);
+  }
+}
+
+/**
+ * Removes a collection that the user cannot access from this device, after rescuing its unsent work.
+ * The cursors go first and the collection last, so an interrupted removal is repeated or refilled.
+ */
+export async function removeCollection(context: LocalContext, collectionId: string): Promise<void> {
+  const { repository, photoFiles } = context.storage;
+  const cause = await runLocalTransaction(context, transaction => {
+    removeCursors(transaction, collectionId);
+    return getRescueCause(transaction, collectionId);
+  });
+  while (repository.getJournal().collections.has(collectionId)) {
+    await runRemovalTransaction(context, async transaction => {
+      const remainingGames = listCollectionGames(transaction.journal, collectionId);
+      if (remainingGames.length === 0) {
+        removeEmptyCollection(transaction, collectionId);
+      }
+      const games = remainingGames.slice(0, GAMES_PER_TRANSACTION);
+      const unsentGames = games.flatMap(game => listUnsentWork(transaction, game));
+      await rescueGames(transaction, photoFiles, unsentGames, cause);
+      return games.flatMap(game => removeGame(transaction, game));
+    });
+  }
+}

@@ -1,0 +1,96 @@
+import { isTombstone } from '@/domain/cloud/documents';
+import { getGamePhotos } from '@/domain/photos';
+import type { Game, Photo } from '@/domain/records';
+import { getSyncQueueEntryId } from '@/domain/syncRecords';
+import type { JournalTransaction } from '@/storage/JournalTransaction';
+
+import { applyDocument } from '../local/applyDocument';
+import { removeGame } from '../local/removeGame';
+import { rescueGames } from '../local/rescueGames';
+import { runLocalTransaction, runRemovalTransaction, type SyncContext } from '../SyncContext';
+import { isMissingOnServer, readServerDocument, type AcceptedUpload } from './sendUploads';
+import { createUpload, findSentEntry, hasUnsentImage, type Upload } from './uploadQueue';
+
+/** Removes the entry of the version that was sent, unless the photo's image is still to follow. */
+function completeEntry(transaction: JournalTransaction, upload: Upload): void {
+  const entry = findSentEntry(transaction, upload);
+  if (entry && 'localUri' in upload.record && hasUnsentImage(upload.record)) {
+    transaction.putRecord('syncQueueEntry', { ...entry, restoredAt: null });
+  } else if (entry) {
+    transaction.removeRecord('syncQueueEntry', entry);
+  }
+}
+
+/** Resolves to the ids of the games' queued photos that were purged with them. */
+async function readPurgedPhotoIds(
+  { connection, storage }: SyncContext,
+  gameUploads: Upload[],
+): Promise<Set<string>> {
+  const journal = storage.repository.getJournal();
+  const uploads = gameUploads.flatMap(({ record: game, parentId }) =>
+    getGamePhotos(journal, game.id).flatMap(record => {
+      const entry = journal.syncQueue.get(getSyncQueueEntryId('photo', record.id));
+      return entry ? createUpload(journal, { entry, record, parentId }) : [];
+    }),
+  );
+  if (uploads.length === 0) {
+    return new Set();
+  }
+  const documents = await connection.records.runTransaction(remote =>
+    Promise.all(uploads.map(upload => readServerDocument(remote, upload))),
+  );
+  const purgedUploads = uploads.filter(
+    (upload, index) => !isMissingOnServer(upload, documents[index]),
+  );
+  return new Set(purgedUploads.map(upload => upload.record.id));
+}
+
+async function removePurgedGames(context: SyncContext, uploads: Upload[]): Promise<void> {
+  const purgedPhotoIds = await readPurgedPhotoIds(context, uploads);
+  await runRemovalTransaction(context, async transaction => {
+    const games = uploads
+      .filter(upload => findSentEntry(transaction, upload))
+      .map(upload => upload.record as Game);
+    const unsentGames = games.flatMap(game => {
+      const photos = getGamePhotos(transaction.journal, game.id).filter(
+        photo => transaction.findQueueEntry('photo', photo.id) && !purgedPhotoIds.has(photo.id),
+      );
+      return photos.length > 0 ? { game, photos } : [];
+    });
+    await rescueGames(transaction, context.storage.photoFiles, unsentGames, 'gameDeleted');
+    return games.flatMap(game => removeGame(transaction, game));
+  });
+}
+
+function removePurgedPhotos(context: SyncContext, uploads: Upload[]): Promise<void> {
+  return runRemovalTransaction(context, transaction => {
+    const photos = uploads
+      .filter(upload => findSentEntry(transaction, upload))
+      .map(upload => upload.record as Photo);
+    photos.forEach(photo => transaction.removeRecord('photo', photo));
+    return photos;
+  });
+}
+
+/** Applies what the server holds after `results`, which are of one kind, and updates the queue. */
+export async function settleAccepted(
+  context: SyncContext,
+  results: AcceptedUpload[],
+): Promise<void> {
+  await runLocalTransaction(context, transaction => {
+    for (const { upload, document } of results) {
+      // Without an entry, the record left this device while it was being sent.
+      if (!isTombstone(document) && transaction.findRecord('syncQueueEntry', upload.entry.id)) {
+        completeEntry(transaction, upload);
+        applyDocument(transaction, upload.entry.kind, document);
+      }
+    }
+  });
+  const purgedUploads = results
+    .filter(result => isTombstone(result.document))
+    .map(result => result.upload);
+  if (purgedUploads.length > 0) {
+    const isGame = purgedUploads[0].entry.kind === 'game';
+    await (isGame ? removePurgedGames : removePurgedPhotos)(context, purgedUploads);
+  }
+}
