@@ -27,8 +27,6 @@ export class PinLayer {
   private readonly onPinPress: (pinId: string) => void;
   private entriesById = new Map<string, { pin: MapPin; marker: Marker }>();
   private selectedPinId: string | null = null;
-  /** A web view can load before its first layout, when no view can fit the pins. */
-  private isFitPending = false;
 
   constructor(map: LeafletMap, onPinPress: (pinId: string) => void) {
     this.map = map;
@@ -44,7 +42,6 @@ export class PinLayer {
     });
     // The plugin's types extend those of Leaflet 2, so they omit Leaflet 1's `Layer`.
     map.addLayer(this.clusterGroup as MarkerClusterGroup & Layer);
-    map.on('resize', () => this.isFitPending && this.fitPins());
   }
 
   setPins(pins: readonly MapPin[], shouldFit: boolean): void {
@@ -63,9 +60,7 @@ export class PinLayer {
       pin.latitude,
       pin.longitude,
     ]);
-    const { x: width, y: height } = this.map.getSize();
-    this.isFitPending = width === 0 || height === 0;
-    if (points.length > 0 && !this.isFitPending) {
+    if (points.length > 0) {
       this.map.fitBounds(points, FIT_OPTIONS);
     }
   }

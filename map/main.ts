@@ -29,6 +29,18 @@ async function loadFont(): Promise<void> {
   document.fonts.add(await new FontFace('Nunito', fontBytes).load());
 }
 
+/** A web view can load before it has a size, and its first layout fires no `resize` event. */
+function waitForLayout(): Promise<void> {
+  return new Promise(resolve => {
+    new ResizeObserver(([{ contentRect }], observer) => {
+      if (contentRect.width > 0 && contentRect.height > 0) {
+        observer.disconnect();
+        resolve();
+      }
+    }).observe(document.body);
+  });
+}
+
 function createMap(): LeafletMap {
   const isAnimated = !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
   return new LeafletMap('map', {
@@ -51,9 +63,9 @@ function createMap(): LeafletMap {
 }
 
 async function startPage(): Promise<void> {
-  await loadFont();
-  const map = createMap();
   const baseLayer = new BaseLayer(readMapData());
+  await Promise.all([loadFont(), waitForLayout()]);
+  const map = createMap();
   const pinLayer = new PinLayer(map, pinId => postEvent({ type: 'pinPress', pinId }));
 
   function runCommand(command: MapCommand): void {

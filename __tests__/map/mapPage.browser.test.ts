@@ -18,6 +18,10 @@ function postCommand(command) {
   );
 }
 
+function waitUntilReady() {
+  return page.waitForFunction(() => window.postedEvents.some(event => event.type === 'ready'));
+}
+
 async function readEvents(type) {
   const events = await page.evaluate(() => window.postedEvents);
   return events.filter(event => event.type === type);
@@ -71,7 +75,7 @@ beforeEach(async () => {
     window.ReactNativeWebView = { postMessage: data => window.postedEvents.push(JSON.parse(data)) };
   });
   await page.setContent(loadMapPage());
-  await page.waitForFunction(() => window.postedEvents.some(event => event.type === 'ready'));
+  await waitUntilReady();
 });
 
 afterEach(async () => {
@@ -84,6 +88,17 @@ it('fits the pins in its first view and makes no network request', async () => {
 
   expect(await countVisiblePins()).toBe(2);
   expect(requestedUrls).toEqual([]);
+});
+
+it('fits the pins in a view that has no size when the page loads', async () => {
+  await page.evaluate(() => window.postedEvents.splice(0));
+  await page.setContent(loadMapPage().replace('<body>', '<body style="height: 0">'));
+  await page.evaluate(() => document.fonts.ready);
+  await page.evaluate(() => document.body.removeAttribute('style'));
+  await waitUntilReady();
+  await postCommand({ type: 'setPins', pins: [LONDON, MADRID] });
+
+  expect(await countVisiblePins()).toBe(2);
 });
 
 it('reports the id of a tapped pin', async () => {

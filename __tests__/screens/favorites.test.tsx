@@ -25,6 +25,9 @@ const mockLoadMapData = jest.fn();
 jest.mock('@/assets/mapPage.generated.json', () => mockLoadMapData());
 jest.mock('@/assets/townIndex.generated.json', () => mockLoadMapData());
 
+// The list renders further rows on a timer, which would otherwise fire outside `act`.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
 const FAVORITE_TEAMS = ['Gulls', 'Owls', 'Terns'].map((name, sortOrder) =>
   buildTeam(name, { isFavorite: true, sortOrder }),
 );
@@ -122,7 +125,7 @@ describe('the catalog editor', () => {
     await openFavorites({ game: [buildGame()] });
     await pressButton(/^Gulls, /);
     await enterText('Name', ' Harbour  Gulls ');
-    await chooseOption('College');
+    await pressButton('College');
     await pressButton('Save team');
 
     expect(
@@ -135,7 +138,7 @@ describe('the catalog editor', () => {
     await openFavorites({ league: [league] });
     await chooseOption('Leagues');
     await pressButton(/^Coast League/);
-    await chooseOption('August');
+    await pressButton('August');
     await pressButton('Save league');
 
     expect((await readJournal()).leagues.get(league.id).seasonStartMonth).toBe(8);

@@ -1,7 +1,8 @@
+import { FlashList } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { loadTownIndex } from '@/assets/mapData';
 import { formatCoordinates, type Coordinates } from '@/domain/map/coordinates';
@@ -51,7 +52,9 @@ export function LocationSearchResults({
   }
 
   return (
-    <FlatList
+    <FlashList
+      // Each query starts at its best match.
+      key={query}
       data={searchTowns(loadTownIndex(), query, getLocaleCountry(locale))}
       renderItem={({ item: town }) => (
         <ListRow
@@ -62,7 +65,7 @@ export function LocationSearchResults({
           onPress={() => onSelectTown(town)}
         />
       )}
-      windowSize={3}
+
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={
         <AppText color="textSecondary" align="center" style={styles.message}>

@@ -20,6 +20,7 @@ export function CatalogForm(props: CatalogFormProps): ReactElement {
   const [isMergeSheetOpen, setIsMergeSheetOpen] = useState(false);
   const { kind, record, catalog } = props;
   const gameCount = catalog.gameCounts.get(record.id) ?? 0;
+  const usageNote = `This ${kind} is in ${formatCount(gameCount, 'game')}, so it can’t be hidden.`;
 
   function selectMergeTarget(target: CatalogRecord): void {
     setIsMergeSheetOpen(false);
@@ -38,7 +39,7 @@ export function CatalogForm(props: CatalogFormProps): ReactElement {
         onChangeText={name => form.updateValues({ name })}
       />
       <MetadataFields values={form.values} onChange={form.updateValues} />
-      <Section title="Tidy up">
+      <Section title="Tidy up" footnote={gameCount > 0 ? usageNote : undefined}>
         <ListGroup>
           <ListRow
             icon={Merge}
@@ -46,17 +47,13 @@ export function CatalogForm(props: CatalogFormProps): ReactElement {
             subtitle="If you have it twice, under two spellings"
             onPress={() => setIsMergeSheetOpen(true)}
           />
-          {!record.isHidden && (
+          {gameCount === 0 && !record.isHidden && (
             <ListRow
               icon={EyeOff}
               title={`Hide this ${kind}`}
-              subtitle={
-                gameCount > 0
-                  ? `Not while it’s in ${formatCount(gameCount, 'game')}`
-                  : 'You can show it again from Favourites'
-              }
+              subtitle="You can show it again from Favourites"
               hasChevron={false}
-              isDisabled={gameCount > 0}
+
               onPress={form.hideRecord}
             />
           )}

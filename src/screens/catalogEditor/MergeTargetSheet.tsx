@@ -33,7 +33,7 @@ export function MergeTargetSheet({
 
   return (
     <OptionSheet
-      title={`Merge “${record.name}” into`}
+      title={`Which ${kind} do you keep?`}
       options={options}
       emptyMessage={`You have no other ${kind} to merge it into.`}
       onSelect={onSelect}

@@ -39,7 +39,7 @@ export function useCatalogForm({ kind, record, catalog }: CatalogFormProps): Cat
   const nameError = getNameError(catalogNameSchema, changes.name ?? record.name);
 
   async function confirmMerge(target: CatalogRecord, title: string): Promise<void> {
-    const message = `The games you can edit move from “${record.name}” to “${target.name}”, along with its star, and “${record.name}” is hidden. This can’t be undone.`;
+    const message = `“${record.name}” becomes “${target.name}” in every game you can edit. This can’t be undone.`;
     if (await confirmAction({ title, message, confirmLabel: 'Merge' })) {
       await catalogActions.mergeRecords(kind, record.id, target.id, changes);
       leaveScreen(CommonActions.goBack());

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -19,10 +20,15 @@ interface CatalogRowProps {
   children?: ReactNode;
 }
 
+/** Below this window width, divided by the font scale, the name needs the avatar's room. */
+const MIN_AVATAR_WINDOW_WIDTH = 360;
+
 export function CatalogRow({ kind, record, gameCount, children }: CatalogRowProps): ReactElement {
   const { catalogActions } = useStores();
   const navigation = useNavigation();
   const { runAction } = useAsyncAction();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = kind === 'team' && width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
   const { id: recordId, name, isFavorite } = record;
 
   function toggleFavorite(): void {
@@ -41,7 +47,7 @@ export function CatalogRow({ kind, record, gameCount, children }: CatalogRowProp
     <ListRow
       title={name}
       subtitle={describeCatalogRecord(record, gameCount)}
-      leading={kind === 'team' && <TeamAvatar name={name} />}
+      leading={hasAvatar && <TeamAvatar name={name} />}
       onPress={() => navigation.navigate('CatalogEditor', { kind, recordId })}
       trailing={
         record.isHidden ? (

@@ -8,6 +8,8 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { VenueLocationSheet } from '@/components/venueLocation/VenueLocationSheet';
 import type { VenueLocation } from '@/domain/catalogRecords';
 import { filterGames, type GameFilter } from '@/domain/filterGames';
+import type { Coordinates } from '@/domain/map/coordinates';
+import { getCoordinates } from '@/domain/map/venueLocation';
 import { createMapPins, listVisitedVenues } from '@/domain/map/venueVisits';
 import type { Venue } from '@/domain/records';
 import { useJournal } from '@/hooks/useJournal';
@@ -25,6 +27,7 @@ export function VenueMapScreen({ navigation, route }: StackScreenProps<'VenueMap
   const today = useToday();
   const { catalogActions } = useStores();
   const [selectedVenueId, setSelectedVenueId] = useState<string | null>(null);
+  const [center, setCenter] = useState<Coordinates | null>(null);
   const [editedVenue, setEditedVenue] = useState<Venue | null>(null);
   const filter = useMemo(
     (): GameFilter => ({ ...route.params, isAttendedOnly: true }),
@@ -42,9 +45,14 @@ export function VenueMapScreen({ navigation, route }: StackScreenProps<'VenueMap
     navigation.navigate('Tabs', { screen: 'History', params }, { pop: true });
   }
 
+  function showVenue(venue: Venue): void {
+    setSelectedVenueId(venue.id);
+    setCenter(getCoordinates(venue));
+  }
+
   async function saveLocation(venue: Venue, location: VenueLocation): Promise<void> {
     await catalogActions.updateRecord('venue', venue.id, location);
-    setSelectedVenueId(venue.id);
+    showVenue({ ...venue, ...location });
   }
 
   if (visitedVenues.length === 0) {
@@ -66,6 +74,7 @@ export function VenueMapScreen({ navigation, route }: StackScreenProps<'VenueMap
         accessibilityLabel="Map of visited venues"
         pins={pins}
         selectedPinId={selectedVenueId}
+        center={center}
         onPinPress={setSelectedVenueId}
         onMapPress={() => setSelectedVenueId(null)}
         style={styles.map}
@@ -82,7 +91,7 @@ export function VenueMapScreen({ navigation, route }: StackScreenProps<'VenueMap
           )
         }
         onOpenHistory={openHistory}
-        onSelect={venue => setSelectedVenueId(venue.id)}
+        onSelect={showVenue}
         onEditLocation={setEditedVenue}
       />
       {editedVenue && (
