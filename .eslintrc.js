@@ -115,6 +115,15 @@ module.exports = {
   },
   overrides: [
     {
+      files: ['*.ts', '*.tsx'],
+      rules: {
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+        ],
+      },
+    },
+    {
       files: ['App.tsx', 'src/**'],
       rules: {
         'no-restricted-globals': ['error', 'Buffer', 'document', 'localStorage'],
