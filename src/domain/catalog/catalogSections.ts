@@ -1,5 +1,6 @@
 import type { CatalogRecord } from '../records';
-import { compareStrings, normalizeName } from '../text';
+import { normalizeName } from '../text';
+import { getSearchText, sortByName } from './catalogNames';
 import { listFavorites } from './favorites';
 
 export interface CatalogSections {
@@ -9,25 +10,8 @@ export interface CatalogSections {
   hidden: CatalogRecord[];
 }
 
-/** Records are immutable, so each is normalized once and not at every keystroke or edit. */
-const searchTexts = new WeakMap<CatalogRecord, string>();
-
-function getSearchText(record: CatalogRecord): string {
-  let text = searchTexts.get(record);
-  if (text === undefined) {
-    text = normalizeName('city' in record ? `${record.name} ${record.city ?? ''}` : record.name);
-    searchTexts.set(record, text);
-  }
-  return text;
-}
-
 export function getCatalogSections(records: ReadonlyMap<string, CatalogRecord>): CatalogSections {
-  const sortedRecords = Array.from(records.values(), record => ({
-    record,
-    sortKey: getSearchText(record),
-  }))
-    .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
-    .map(({ record }) => record);
+  const sortedRecords = sortByName(records.values());
   return {
     favorites: listFavorites(records),
     others: sortedRecords.filter(record => !record.isFavorite && !record.isHidden),

@@ -1,5 +1,5 @@
 import type { CatalogRecord } from '../records';
-import { compareStrings, normalizeName } from '../text';
+import { sortByName } from './catalogNames';
 
 /** Venues have no order of their own. */
 export function getSortOrder(record: CatalogRecord): number {
@@ -8,15 +8,8 @@ export function getSortOrder(record: CatalogRecord): number {
 
 /** Returns the starred, unhidden records in the user's order, then by name. */
 export function listFavorites<R extends CatalogRecord>(records: ReadonlyMap<string, R>): R[] {
-  return [...records.values()]
-    .filter(record => record.isFavorite && !record.isHidden)
-    .map(record => ({ record, sortKey: normalizeName(record.name) }))
-    .sort(
-      (left, right) =>
-        getSortOrder(left.record) - getSortOrder(right.record) ||
-        compareStrings(left.sortKey, right.sortKey),
-    )
-    .map(({ record }) => record);
+  const favorites = [...records.values()].filter(record => record.isFavorite && !record.isHidden);
+  return sortByName(favorites).sort((left, right) => getSortOrder(left) - getSortOrder(right));
 }
 
 /** Returns the `sortOrder` that puts a new favourite after the existing ones. */
