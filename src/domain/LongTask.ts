@@ -45,11 +45,8 @@ export class LongTask {
     processItem: (item: Item, index: number) => void | Promise<void>,
   ): Promise<void> {
     for (let index = 0; index < items.length; index += 1) {
-      if (performance.now() - this.timeSlice.startTime >= TIME_SLICE_MS) {
-        this.onProgress(index / items.length);
-        // React Native runs `setImmediate` callbacks before it handles any event.
-        await new Promise(resolve => setTimeout(resolve, 0));
-        this.timeSlice.startTime = performance.now();
+      if (this.hasTimeSliceExpired()) {
+        await this.yieldToUi(index / items.length);
       }
       this.throwIfAborted();
       const result = processItem(items[index], index);
@@ -58,5 +55,29 @@ export class LongTask {
       }
     }
     this.onProgress(1);
+  }
+
+  /** Resumes `steps`, which yields its completed fraction, until it returns. */
+  async runSteps<Result>(steps: Generator<number, Result>): Promise<Result> {
+    let step = steps.next();
+    while (!step.done) {
+      if (this.hasTimeSliceExpired()) {
+        await this.yieldToUi(step.value);
+      }
+      this.throwIfAborted();
+      step = steps.next();
+    }
+    return step.value;
+  }
+
+  private hasTimeSliceExpired(): boolean {
+    return performance.now() - this.timeSlice.startTime >= TIME_SLICE_MS;
+  }
+
+  private async yieldToUi(completedFraction: number): Promise<void> {
+    this.onProgress(completedFraction);
+    // React Native runs `setImmediate` callbacks before it handles any event.
+    await new Promise(resolve => setTimeout(resolve, 0));
+    this.timeSlice.startTime = performance.now();
   }
 }
