@@ -22,6 +22,8 @@ export const colors = {
   print: '#FFFFFF',
   scrim: 'rgba(27, 36, 54, 0.62)',
   viewerBackground: '#0E1219',
+  /** Keeps white text at a contrast of 4.5:1 over a white photo. */
+  viewerScrim: 'rgba(14, 18, 25, 0.72)',
 } as const;
 
 export type ColorName = keyof typeof colors;

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { colors, MIN_TOUCH_SIZE, pressedStyle, radius } from '@/theme';
+import { colors, MIN_TOUCH_SIZE, pressedStyle, radius, spacing } from '@/theme';
 
 import type { Action } from './Action';
 import { AppText } from './AppText';
@@ -47,9 +47,9 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.full,

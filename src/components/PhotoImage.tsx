@@ -14,6 +14,8 @@ interface PhotoImageProps {
   photo: Photo;
   size: PhotoVariant;
   contentFit?: ImageContentFit;
+  /** Decodes every pixel of the file, instead of only as many as the view shows. */
+  isZoomable?: boolean;
   /** Omit it inside a control that has its own label. */
   accessibilityLabel?: string;
   /** Replaces the loading state and the missing-file placeholder. */
@@ -26,6 +28,7 @@ export function PhotoImage({
   photo,
   size,
   contentFit = 'cover',
+  isZoomable = false,
   accessibilityLabel,
   fallback,
   style = styles.fill,
@@ -49,6 +52,7 @@ export function PhotoImage({
       source={{ uri: file.uri }}
       recyclingKey={photo.id}
       contentFit={contentFit}
+      allowDownscaling={!isZoomable}
       // A disk cache would keep a copy of the photo after it is purged.
       cachePolicy="memory"
       onError={() => setUnreadableFile(file)}

@@ -1,8 +1,9 @@
 import { isGameAttended } from './attendance';
 import { getYearGames } from './calendar/monthGames';
+import { getYear } from './calendar/months';
 import type { Catalog, Journal } from './journal';
 import type { Game, IsoDate } from './records';
-import { getGameSeason, getSeasonStartYear } from './seasons';
+import { getGameSeason } from './seasons';
 
 /** Every property that is set must match. */
 export interface GameFilter {
@@ -26,7 +27,7 @@ export function filterGames(
   const { collectionId, teamId, leagueId, venueId, season, isAttendedOnly } = filter;
   let games = journal.activeGames;
   if (season) {
-    const startYear = getSeasonStartYear(season);
+    const startYear = getYear(season);
     games = getYearGames(games, startYear, startYear + 1).filter(
       game => getGameSeason(journal.leagues, game) === season,
     );

@@ -13,10 +13,6 @@ export function getSeason(date: IsoDate, seasonStartMonth: number): string {
   return `${startYear}–${String(startYear + 1).slice(2)}`;
 }
 
-export function getSeasonStartYear(season: string): number {
-  return Number(season.slice(0, 4));
-}
-
 export function getGameSeason(leagues: Journal['leagues'], game: Game): string {
   const league = game.leagueId === null ? undefined : leagues.get(game.leagueId);
   return getSeason(game.date, league?.seasonStartMonth ?? DEFAULT_SEASON_START_MONTH);

@@ -15,9 +15,13 @@ export function createIsoMonth(year: number, monthNumber: number): IsoMonth {
   return `${year}-${String(monthNumber).padStart(2, '0')}`;
 }
 
-export function parseIsoMonth(month: IsoMonth): { year: number; monthNumber: number } {
-  const [year, monthNumber] = month.split('-').map(Number);
-  return { year, monthNumber };
+/** Returns the year with which a date, a month or a season starts. */
+export function getYear(period: string): number {
+  return Number(period.slice(0, 4));
+}
+
+export function getMonthNumber(month: IsoMonth): number {
+  return Number(month.slice(5, 7));
 }
 
 export function getDateInMonth(month: IsoMonth, day = 1): IsoDate {
@@ -25,11 +29,24 @@ export function getDateInMonth(month: IsoMonth, day = 1): IsoDate {
 }
 
 export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
-  const { year, monthNumber } = parseIsoMonth(month);
-  return getIsoMonth(new Date(Date.UTC(year, monthNumber - 1 + monthCount)).toISOString());
+  const time = Date.UTC(getYear(month), getMonthNumber(month) - 1 + monthCount);
+  return getIsoMonth(new Date(time).toISOString());
 }
 
 /** Returns whether a game can be dated in `month`. */
 export function isMonthInRange(month: IsoMonth): boolean {
   return month >= getIsoMonth(MIN_DATE) && month <= getIsoMonth(MAX_DATE);
+}
+
+/** Returns every year that a game can have: from `firstYear` backwards, then the later ones. */
+export function listYears(firstYear: number): number[] {
+  const minYear = getYear(MIN_DATE);
+  const years = Array.from(
+    { length: getYear(MAX_DATE) - minYear + 1 },
+    (_, index) => minYear + index,
+  );
+  return [
+    ...years.filter(year => year <= firstYear).reverse(),
+    ...years.filter(year => year > firstYear),
+  ];
 }

@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '../arrays';
 import { countDaysInMonth } from '../dates';
 import type { IsoDate } from '../records';
-import { getDateInMonth, parseIsoMonth, type IsoMonth } from './months';
+import { getDateInMonth, getMonthNumber, getYear, type IsoMonth } from './months';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -29,7 +29,8 @@ export function getFirstWeekday(locale: string): number {
 
 /** Returns the dates of `month` in rows of seven. A cell outside the month is null. */
 export function listWeeks(month: IsoMonth, firstWeekday: number): (IsoDate | null)[][] {
-  const { year, monthNumber } = parseIsoMonth(month);
+  const year = getYear(month);
+  const monthNumber = getMonthNumber(month);
   const dayCount = countDaysInMonth(year, monthNumber);
   const startWeekday = new Date(Date.UTC(year, monthNumber - 1)).getUTCDay();
   const leadingCellCount = (startWeekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;

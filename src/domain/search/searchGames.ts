@@ -1,8 +1,8 @@
 import { filterGames, type FilterSource, type GameFilter } from '../filterGames';
-import { getRecord, type Journal } from '../journal';
+import type { Journal } from '../journal';
 import type { Game, IsoDate } from '../records';
 import { normalizeName } from '../text';
-import { createTermMatcher } from './createTermMatcher';
+import { createTermPattern } from './createTermPattern';
 
 export interface SearchCriteria {
   filter: GameFilter;
@@ -10,12 +10,18 @@ export interface SearchCriteria {
 }
 
 function filterByTerm(teams: Journal['teams'], games: readonly Game[], term: string): Game[] {
-  const containsTerm = createTermMatcher(term);
+  const pattern = createTermPattern(term);
+  const teamIds = new Set<string>();
+  teams.forEach(team => {
+    if (pattern.test(team.name)) {
+      teamIds.add(team.id);
+    }
+  });
+  const hasTeams = teamIds.size > 0;
   return games.filter(
     game =>
-      containsTerm(getRecord(teams, game.homeTeamId).name) ||
-      containsTerm(getRecord(teams, game.awayTeamId).name) ||
-      containsTerm(game.notes),
+      (hasTeams && (teamIds.has(game.homeTeamId) || teamIds.has(game.awayTeamId))) ||
+      (game.notes !== '' && pattern.test(game.notes)),
   );
 }
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { getIsoMonth } from '@/domain/calendar/months';
 import { searchGames } from '@/domain/search/searchGames';
 import { useJournal } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
@@ -27,6 +28,7 @@ export function HistoryScreen(screenProps: TabScreenProps<'History'>): ReactElem
   const journal = useJournal('activeGames', 'attendance', 'leagues', 'profile', 'teams');
   const today = useToday();
   const { view, filter, query, setView, setFilter, setQuery } = useHistoryState(screenProps);
+  const [month, setMonth] = useState(getIsoMonth(today));
   const deferredQuery = useDeferredValue(query);
   const games = useMemo(
     () => searchGames(journal, { filter, query: deferredQuery }, today),
@@ -79,7 +81,13 @@ export function HistoryScreen(screenProps: TabScreenProps<'History'>): ReactElem
           onClear={onClear}
         />
       ) : (
-        <GameCalendar games={games} collectionId={filter.collectionId} onClear={onClear} />
+        <GameCalendar
+          games={games}
+          collectionId={filter.collectionId}
+          month={month}
+          onChangeMonth={setMonth}
+          onClear={onClear}
+        />
       )}
     </Screen>
   );

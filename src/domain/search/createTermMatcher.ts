@@ -1,5 +1,0 @@
-import { normalizeName } from '../text';
-
-export function createTermMatcher(term: string): (text: string) => boolean {
-  return text => normalizeName(text).includes(term);
-}
