@@ -32,8 +32,8 @@ const CLI_ENVIRONMENT = {
 };
 
 function checkJava(): void {
-  if (spawnSync('java', ['-version']).status !== 0) {
-    throw new Error('java is not on PATH. The Firestore emulator needs it; install Java 21.');
+  if (spawnSync('java', ['-version'], { env: process.env }).status !== 0) {
+    throw new Error('java is not on PATH. The Firestore emulator needs Java 17 or later.');
   }
 }
 
@@ -104,7 +104,7 @@ export async function runFirebaseCli(
   if (child.pid === undefined) {
     await stopEmulators();
     throw new Error(
-      'firebase is not on PATH. Install it with: npm install --global firebase-tools',
+      'firebase is not on PATH. Install it with: npm install --global firebase-tools@14',
     );
   }
   const failure = await waitForStart(child, logPath);

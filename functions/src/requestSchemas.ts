@@ -15,7 +15,7 @@ const MAX_TOKEN_LENGTH = 8192;
 const tokenSchema = Joi.string().max(MAX_TOKEN_LENGTH);
 const roleSchema = Joi.valid('editor', 'viewer');
 const kindSchema = Joi.valid('game', 'photo');
-const recordsSchema = Joi.array().max(MAX_RECORDS_PER_REQUEST);
+const recordsSchema = Joi.array().min(1).max(MAX_RECORDS_PER_REQUEST);
 const typedLabelSchema = displayLabelSchema.prefs({ convert: true });
 
 const credentialSchema = Joi.object({

@@ -10,9 +10,10 @@ import { addSyncedAt, createExpiryTimestamp } from '../documents';
 export class FirestorePushSender implements PushSender {
   constructor(private readonly firestore: Firestore) {}
 
-  async sendMessage({ userId }: PushRecipient, message: PushMessage): Promise<void> {
+  async sendMessage({ userId, pushTokens }: PushRecipient, message: PushMessage): Promise<void> {
     const document = {
       ...message,
+      pushTokens,
       formatVersion: DOCUMENT_FORMAT_VERSION,
       expireAt: createExpiryTimestamp(),
     };

@@ -41,7 +41,7 @@ function createEmbeddedSchema(kind: CatalogKind, idField: string, fields: string
 export const DOCUMENT_SCHEMAS: Record<DocumentKind, Joi.ObjectSchema> = {
   collection: createDocumentSchema('collection').keys({
     ownerUserId: idSchema,
-    participantUserIds: Joi.array().items(idSchema.optional()),
+    participantUserIds: Joi.array().items(idSchema),
   }),
   game: createDocumentSchema('game').keys({
     createdBy: idSchema,
@@ -76,6 +76,7 @@ export const DOCUMENT_SCHEMAS: Record<DocumentKind, Joi.ObjectSchema> = {
     gameId: idSchema,
     title: Joi.string(),
     body: Joi.string(),
+    pushTokens: Joi.array().items(Joi.string()),
     // Only Firestore's TTL policy reads it.
     expireAt: Joi.any().optional().strip(),
   }),

@@ -76,6 +76,11 @@ export interface PushMessage {
   body: string;
 }
 
+interface PushMessageDocument extends PushMessage, VersionedDocument {
+  /** The recipient's devices that had opted in when the message was sent. */
+  pushTokens: string[];
+}
+
 export interface DocumentByKind {
   collection: CollectionDocument;
   game: GameDocument;
@@ -86,7 +91,7 @@ export interface DocumentByKind {
   attendance: Attendance & VersionedDocument;
   participant: ParticipantDocument;
   device: DeviceDocument;
-  pushMessage: PushMessage & VersionedDocument;
+  pushMessage: PushMessageDocument;
 }
 export type DocumentKind = keyof DocumentByKind;
 export type RecordDocument = DocumentByKind[SyncedKind];
