@@ -48,7 +48,7 @@ export class FakeMediaStore implements MediaStore {
   }
 
   private async beginRequest(): Promise<void> {
-    await waitForTimeout(this.behavior.delayMs);
+    await waitForTimeout(this.behavior.delayMs, undefined, { ref: false });
     if (this.behavior.outcome === 'fail') {
       throw new ConnectionError();
     }

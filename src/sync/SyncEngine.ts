@@ -43,10 +43,7 @@ export class SyncEngine {
 
   constructor(options: EngineOptions) {
     this.options = options;
-    this.restarts = new RetryScheduler(options.platform.clock, () => {
-      this.stopSession();
-      this.updateSession();
-    });
+    this.restarts = new RetryScheduler(options.platform.clock, () => this.restartSession());
   }
 
   /** Call it once the journal has loaded. Returns a function that stops the engine. */
@@ -144,6 +141,11 @@ export class SyncEngine {
     );
   }
 
+  private restartSession(): void {
+    this.stopSession();
+    this.updateSession();
+  }
+
   private stopSession(): void {
     if (this.session) {
       const stoppedSession = this.session.stop();
@@ -160,10 +162,14 @@ export class SyncEngine {
     this.options.onStateChange({ isCurrent });
   }
 
+  /** A listener that fails after catching up has usually lost access, which a new session finds out. */
   private handleError(error: unknown): void {
-    this.restarts.scheduleRetry(SESSION_RETRY_KEY);
     if (error instanceof AccountDeletedError) {
       this.options.onAccountDeleted();
+    } else if (this.session?.hasCaughtUp) {
+      this.restartSession();
+    } else {
+      this.restarts.scheduleRetry(SESSION_RETRY_KEY);
     }
   }
 }

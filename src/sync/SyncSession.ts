@@ -14,6 +14,8 @@ import { RecordUploader } from './upload/RecordUploader';
  * ended access, a deleted collection and the account's default collection are known first.
  */
 export class SyncSession {
+  /** Whether the downloads have been current at any time. */
+  hasCaughtUp = false;
   private readonly abortController = new AbortController();
   private readonly registrationQueue = new SerialQueue();
   private readonly catchUpListeners: (() => void)[] = [];
@@ -47,9 +49,10 @@ export class SyncSession {
   /** Ends every backoff, and gives each failed image a new set of attempts. */
   retryUploads(): void {
     this.uploaders.forEach(uploader => uploader.retries.cancelRetries());
-    runLocalTransaction(this.context, prepareQueue)
-      .then(() => this.startUploads())
-      .catch(error => this.reportError(error));
+    // If the storage is full, the failed items stay listed and the rest of the queue is still sent.
+    Promise.allSettled([runLocalTransaction(this.context, prepareQueue)]).then(() =>
+      this.startUploads(),
+    );
   }
 
   async waitUntilCurrent(): Promise<void> {
@@ -94,6 +97,7 @@ export class SyncSession {
     this.isCurrent = isCurrent;
     this.events.onCurrentChange(isCurrent);
     if (isCurrent) {
+      this.hasCaughtUp = true;
       this.catchUpListeners.splice(0).forEach(listener => listener());
       this.retryUploads();
       this.context.storage.photoLoader.invalidateFiles();

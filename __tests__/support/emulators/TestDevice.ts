@@ -181,11 +181,15 @@ export class TestDevice {
   }
 
   /** Invites the user of `otherDevice`, who accepts. */
-  async shareCollection(collectionId, otherDevice, role) {
-    await this.waitUntilSynced();
+  async inviteUser(collectionId, otherDevice, role) {
     const request = { collectionId, role, displayLabel: 'Olive' };
     const { token } = await this.connection.callFunction('createInvitation', request);
     await otherDevice.connection.callFunction('acceptInvitation', { token, displayLabel: 'Sam' });
+  }
+
+  async shareCollection(collectionId, otherDevice, role) {
+    await this.waitUntilSynced();
+    await this.inviteUser(collectionId, otherDevice, role);
     await Promise.all([this.reconnect(), otherDevice.reconnect()]);
   }
 }
