@@ -5,7 +5,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import type { CloudConnection, CloudServices } from '@/api/CloudServices';
 import { createCloudConnection } from '@/api/createCloudConnection';
 import { createFirestore, type FirebaseClient } from '@/api/FirebaseClient';
-import { FirestorePushService } from '@/api/FirestorePushService';
+import { PushInbox } from '@/api/PushInbox';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
 import {
@@ -14,6 +14,7 @@ import {
   getEmulatorFunctionsUrl,
   type EmulatorPorts,
 } from './emulators/settings';
+import { FakePushService } from './FakePushService';
 import { TEST_IDENTITY_PROVIDERS } from './testIdentities';
 
 interface DevCloudOptions {
@@ -45,7 +46,9 @@ export function createDevCloudServices(
 ): CloudServices {
   function connectToEmulators(): CloudConnection {
     const client = createEmulatorClient(options);
-    return createCloudConnection(platform, client, new FirestorePushService(platform, client));
+    const inbox = new PushInbox(platform.keyValueStorage, client);
+    const push = new FakePushService(platform.localNotifications, inbox);
+    return createCloudConnection(platform, client, push);
   }
 
   const { host, ports = DEV_EMULATOR_PORTS } = options;

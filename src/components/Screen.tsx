@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { AppText } from './AppText';
+import { SyncBanner } from './SyncBanner';
 
 export interface ScreenProps {
   /** The large title of a tab screen. A stack screen has the navigator's header instead. */
@@ -15,6 +17,7 @@ export interface ScreenProps {
 
 export function Screen({ title, headerAction, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const hasTitle = title !== undefined;
 
   return (
@@ -32,6 +35,7 @@ export function Screen({ title, headerAction, children }: ScreenProps): ReactEle
           {headerAction}
         </View>
       )}
+      {isTab && <SyncBanner />}
       {children}
     </View>
   );

@@ -1,10 +1,12 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 
 import type { IdentityProvider } from '../IdentityProvider';
+import { AppleSignInButton } from './AppleSignInButton';
 import { catchCancellation } from './catchCancellation';
 
 export const appleIdentityProvider: IdentityProvider = {
   label: 'Apple',
+  SignInButton: AppleSignInButton,
   async requestCredential() {
     // The library generates the nonce, sends Apple its SHA-256 hash and returns the raw value.
     // With no scopes, Apple discloses neither a name nor an email address.

@@ -1,11 +1,13 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 
 import type { IdentityProvider } from '../IdentityProvider';
+import { GoogleSignInButton } from './GoogleSignInButton';
 
 /** `webClientId` becomes the audience of the identity token, which the server verifies. */
 export function createGoogleIdentityProvider(webClientId: string): IdentityProvider {
   return {
     label: 'Google',
+    SignInButton: GoogleSignInButton,
     async requestCredential() {
       GoogleSignin.configure({ webClientId });
       await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { Screen } from '@/components/Screen';
-import { SyncBanner } from '@/components/SyncBanner';
 import { getHomeSections } from '@/domain/homeSections';
 import { useJournal } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
@@ -16,7 +15,6 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen title="Bleacherbook">
-      <SyncBanner />
       {activeGames.length === 0 ? <EmptyHome /> : <MemoryList sections={sections} />}
     </Screen>
   );

@@ -1,0 +1,66 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { SignInPrompt } from '@/components/signIn/SignInPrompt';
+import { SHARING_OFFLINE_MESSAGE } from '@/domain/sharing/sharingText';
+import { useAccount } from '@/hooks/useAccount';
+import { useSyncState } from '@/hooks/useSyncState';
+import type { StackScreenProps } from '@/navigation/routes';
+
+import { CollectionNote } from './CollectionNote';
+import { InviteSheet } from './InviteSheet';
+import { ParticipantSection } from './ParticipantSection';
+import { useOwnCollection } from './useOwnCollection';
+
+export function SharingScreen({ navigation, route }: StackScreenProps<'Sharing'>): ReactElement {
+  const collection = useOwnCollection(route.params.collectionId);
+  const { status } = useAccount();
+  const isOnline = useSyncState(state => state.isOnline);
+  const [isInviting, setIsInviting] = useState(false);
+
+  if (!collection) {
+    return (
+      <ScrollScreen>
+        <EmptyState
+          illustration="box"
+          title="This collection isn’t here"
+          message="It was deleted, or it belongs to another account."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      </ScrollScreen>
+    );
+  }
+  if (status !== 'signedIn') {
+    return (
+      <ScrollScreen>
+        <SignInPrompt
+          illustration="people"
+          title="Sign in to share"
+          message={`Keep “${collection.name}” together with family or friends. Only the people you invite can see it.`}
+        />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen
+      footer={
+        <Button
+          icon={UserPlus}
+          label="Invite someone"
+          isDisabled={!isOnline}
+          onPress={() => setIsInviting(true)}
+        />
+      }>
+      {!isOnline && (
+        <Notice tone="warning" title="You’re offline" message={SHARING_OFFLINE_MESSAGE} />
+      )}
+      <CollectionNote collection={collection} />
+      <ParticipantSection collectionId={collection.id} isEditable={isOnline} />
+      {isInviting && <InviteSheet collection={collection} onClose={() => setIsInviting(false)} />}
+    </ScrollScreen>
+  );
+}

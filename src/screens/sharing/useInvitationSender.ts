@@ -1,0 +1,58 @@
+import type { InvitedRole } from '@/domain/cloud/invitations';
+import type { Collection } from '@/domain/records';
+import { formatInvitationMessage } from '@/domain/sharing/sharingText';
+import { useLongTask, type LongTaskState } from '@/hooks/useLongTask';
+import { useServices } from '@/hooks/useServices';
+import { useStores } from '@/hooks/useStores';
+
+interface InvitationSender extends Pick<LongTaskState, 'isRunning' | 'failure'> {
+  sendInvitation: (role: InvitedRole, displayLabel: string) => Promise<void>;
+}
+
+/** Creates an invitation and shares its link. An invitation that is not sent is revoked. */
+export function useInvitationSender(
+  collection: Collection,
+  onFinish: () => void,
+): InvitationSender {
+  const { dialogs, shareSheet } = useServices();
+  const { createInvitation, removeParticipant } = useStores().sharingActions;
+  const { isRunning, failure, runTask } = useLongTask();
+  const { id: collectionId, name: collectionName } = collection;
+
+  /** Android can report a completed share as cancelled, so the user says whether it was sent. */
+  async function shareMessage(message: string): Promise<boolean> {
+    if (await shareSheet.shareText(message)) {
+      return true;
+    }
+    const choice = await dialogs.showDialog({
+      title: 'Did you send the link?',
+      message: 'If you discard the invitation, its link stops working.',
+      actions: [
+        { value: 'discard', label: 'Discard invitation', isDestructive: true },
+        { value: 'retry', label: 'Share again' },
+      ],
+      cancelLabel: 'I sent it',
+    });
+    return choice === 'retry' ? shareMessage(message) : choice === null;
+  }
+
+  function sendInvitation(role: InvitedRole, displayLabel: string): Promise<void> {
+    return runTask('Couldn’t send the invitation', async ({ signal }) => {
+      const { invitationId, link } = await createInvitation({ collectionId, role, displayLabel });
+      const message = formatInvitationMessage({ ownerLabel: displayLabel, collectionName }, link);
+      let isSent = false;
+      try {
+        isSent = !signal.aborted && (await shareMessage(message));
+      } finally {
+        if (!isSent) {
+          await removeParticipant({ collectionId, documentId: invitationId });
+        }
+      }
+      if (!signal.aborted) {
+        onFinish();
+      }
+    });
+  }
+
+  return { isRunning, failure, sendInvitation };
+}
