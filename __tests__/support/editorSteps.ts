@@ -8,8 +8,11 @@ function matchLabel(label) {
   return new RegExp(`^${escapedLabel}($|[:,] )`);
 }
 
+/** Does not await the handler's promise, which can depend on a dialog that the test answers next. */
 async function pressElement(element) {
-  await act(async () => fireEvent.press(element));
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 export async function pressButton(name) {

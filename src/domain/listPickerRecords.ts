@@ -1,13 +1,6 @@
+import { sortByName } from './catalog/catalogNames';
 import { listFavorites } from './catalog/favorites';
 import type { CatalogRecord, Game } from './records';
-import { compareStrings, normalizeName } from './text';
-
-function sortByName<R extends CatalogRecord>(records: R[]): R[] {
-  return records
-    .map(record => ({ record, sortKey: normalizeName(record.name) }))
-    .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
-    .map(({ record }) => record);
-}
 
 /**
  * Returns the unhidden `records`: favourites in the user's order, then those of `activeGames` by
