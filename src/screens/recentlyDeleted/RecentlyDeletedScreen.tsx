@@ -39,7 +39,11 @@ export function RecentlyDeletedScreen(): ReactElement {
         extraData={today}
         keyExtractor={game => game.id}
         renderItem={({ item: game }) => (
-          <DeletedGameCard game={game} remainingDayCount={countDaysLeft(game.deletedAt, time)} />
+          <DeletedGameCard
+            key={game.id}
+            game={game}
+            remainingDayCount={countDaysLeft(game.deletedAt, time)}
+          />
         )}
         ListHeaderComponent={<AppText color="textSecondary">{RETENTION_MESSAGE}</AppText>}
         contentContainerStyle={{ ...styles.content, paddingBottom: bottomClearance }}
