@@ -11,8 +11,8 @@ const WEEKDAY_CODES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 /** The regions whose week does not start on Monday, from Unicode CLDR. Hermes has no `Intl.Locale`. */
 const REGIONS_BY_WEEKDAY_CODE = {
   sun:
-    'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA MH MM MO MT ' +
-    'MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW',
+    'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN IS JM JP KE KH KR LA MH MM MO ' +
+    'MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW',
   fri: 'MV',
   sat: 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY',
 };

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CountHeading } from '@/components/CountHeading';
+import { ScrollScreen } from '@/components/ScrollScreen';
 import {
   listGallerySections,
   toGalleryRows,
@@ -30,7 +31,8 @@ const GAP = 10;
 const MIN_COLUMN_WIDTH = 110;
 
 export function PhotoGrid({ filter, emptyState }: PhotoGridProps): ReactElement {
-  const journal = useJournal('activeGames', 'leagues', 'photosByGameId');
+  // Deferred, so that the viewer above the grid shows a new favourite before the rows are rebuilt.
+  const journal = useDeferredValue(useJournal('activeGames', 'leagues', 'photosByGameId'));
   const navigation = useNavigation();
   const bottomClearance = useBottomClearance();
   const listRef = useTabListRef<GalleryRow>(JSON.stringify(filter));
@@ -75,6 +77,9 @@ export function PhotoGrid({ filter, emptyState }: PhotoGridProps): ReactElement 
     );
   }
 
+  if (rows.length === 0) {
+    return <ScrollScreen>{emptyState}</ScrollScreen>;
+  }
   return (
     <FlashList
       ref={listRef}
@@ -82,7 +87,6 @@ export function PhotoGrid({ filter, emptyState }: PhotoGridProps): ReactElement 
       keyExtractor={row => (row.kind === 'heading' ? row.season : row.photos[0].id)}
       getItemType={row => row.kind}
       renderItem={({ item, index }) => renderRow(item, index)}
-      ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomClearance }}
     />
