@@ -217,9 +217,9 @@ describe('the media function', () => {
 });
 
 describe('the callable', () => {
-  beforeEach(async () => {
-    collectionId = await createCollectionWithEveryRole();
-  });
+  async function buildInvitationReference() {
+    return { collectionId, documentId: (await createInvitation(owner, collectionId)).invitationId };
+  }
 
   async function buildPurgeRequest() {
     const game = markDeleted('game', buildRecord('game', clients.editor.userId));
@@ -239,21 +239,18 @@ describe('the callable', () => {
     ['createSignInToken', EVERYONE, () => createTestCredential(createRandomId())],
     ['updateRecords', WRITERS, buildUpdateRequest],
     ['purgeRecords', WRITERS, buildPurgeRequest],
-    ['deleteCollection', OWNER, () => ({ collectionId, deviceId: 'device' })],
+    [
+      'deleteCollection',
+      OWNER,
+      async () => ({ collectionId: await createCollectionWithEveryRole(), deviceId: 'device' }),
+    ],
     ['createInvitation', OWNER, () => ({ collectionId, role: 'editor', displayLabel: 'Olive' })],
     [
       'setParticipantRole',
       OWNER,
-      () => ({ collectionId, documentId: clients.viewer.userId, role: 'editor' }),
+      async () => ({ ...(await buildInvitationReference()), role: 'editor' }),
     ],
-    [
-      'removeParticipant',
-      OWNER,
-      async () => ({
-        collectionId,
-        documentId: (await createInvitation(owner, collectionId)).invitationId,
-      }),
-    ],
+    ['removeParticipant', OWNER, buildInvitationReference],
   ])('%s answers only %j', async (name, allowedCallers, buildRequest) => {
     const request = await buildRequest();
 
@@ -267,12 +264,17 @@ describe('the callable', () => {
   it.each([
     ['getInvitation', (client, token) => client.callFunction('getInvitation', { token })],
     ['acceptInvitation', acceptInvitation],
-  ])('%s answers only a signed-in holder of the token who has no role', (_name, sendRequest) =>
-    expectAccess(
-      async client =>
-        getOutcome(sendRequest(client, (await createInvitation(owner, collectionId)).token)),
-      NON_MEMBERS,
-      { allowed: 'allowed', refused: 'alreadyParticipant', signedOut: 'signedOut' },
-    ),
+  ])(
+    '%s answers only a signed-in holder of the token who has no role',
+    async (_name, sendRequest) => {
+      const invitingId = await createCollectionWithEveryRole();
+
+      await expectAccess(
+        async client =>
+          getOutcome(sendRequest(client, (await createInvitation(owner, invitingId)).token)),
+        NON_MEMBERS,
+        { allowed: 'allowed', refused: 'alreadyParticipant', signedOut: 'signedOut' },
+      );
+    },
   );
 });

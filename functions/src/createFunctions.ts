@@ -70,8 +70,12 @@ export function createFunctions(dependencies: Dependencies): Record<FunctionName
     // A restore over a deleted photo or its tombstone is an update, so it does not fire this.
     notifyPhotoAdded: onDocumentCreated(
       { document: 'collections/{collectionId}/photos/{photoId}', retry: true },
-      ({ data, params }) =>
-        data && notifyParticipants(dependencies, params.collectionId, data.data() as PhotoDocument),
+      async ({ data, params }) => {
+        const photo = data?.data() as PhotoDocument | undefined;
+        if (photo) {
+          await notifyParticipants(dependencies, params.collectionId, photo);
+        }
+      },
     ),
     // Each request holds up to three copies of an image in memory.
     media: onRequest({ memory: '1GiB', concurrency: 20 }, (request, response) =>
