@@ -27,7 +27,9 @@ export function formatScoreLine(teams: Journal['teams'], game: Game): string {
 }
 
 /** Returns text such as "Shoot-out 4–3", or null if either shoot-out score is missing. */
-export function formatShootout(game: Game): string | null {
+export function formatShootout(
+  game: Pick<Game, 'homeShootoutScore' | 'awayShootoutScore'>,
+): string | null {
   return game.homeShootoutScore === null || game.awayShootoutScore === null
     ? null
     : `Shoot-out ${game.homeShootoutScore}–${game.awayShootoutScore}`;

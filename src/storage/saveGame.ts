@@ -5,11 +5,11 @@ import {
   toGameFields,
 } from '@/domain/applyGameDraft';
 import { editRecord } from '@/domain/editRecord';
-import type { GameDraft, GameFormValues } from '@/domain/gameForm';
+import type { GameDraft } from '@/domain/gameForm';
 import { createRandomId } from '@/domain/ids';
 import { isLocalOnly } from '@/domain/isLocalOnly';
 import { getStoredPhotos, hasOwnDeletion } from '@/domain/photos';
-import type { CatalogKind, CatalogRecord, Game, Photo } from '@/domain/records';
+import type { Game, Photo } from '@/domain/records';
 import { canEditGames } from '@/domain/roles';
 
 import { copyGame, downloadGameImages } from './copyGame';
@@ -17,31 +17,10 @@ import { deleteGame } from './deleteGame';
 import { ensureDefaultCollection } from './ensureDefaultCollection';
 import type { JournalStorage } from './JournalStorage';
 import type { JournalTransaction } from './JournalTransaction';
+import { saveCatalogChoices } from './saveCatalogChoices';
 
 function hasCollectionChange(draft: GameDraft): boolean {
   return draft.values.collectionId !== draft.initialValues.collectionId;
-}
-
-/** Stores the records that were created in a picker, and unhides those that were typed again. */
-function saveCatalogChoices(transaction: JournalTransaction, values: GameFormValues): void {
-  const choices: [CatalogKind, CatalogRecord | null][] = [
-    ['team', values.homeTeam],
-    ['team', values.awayTeam],
-    ['league', values.league],
-    ['venue', values.venue],
-  ];
-  for (const [kind, record] of choices) {
-    if (record === null) {
-      continue;
-    }
-    const storedRecord = transaction.findRecord(kind, record.id);
-    if (!storedRecord) {
-      const { isEmbedded, ...ownRecord } = record;
-      transaction.insertRecord(kind, ownRecord);
-    } else if (storedRecord.isHidden && !record.isHidden) {
-      transaction.updateRecord(kind, storedRecord, { isHidden: false });
-    }
-  }
 }
 
 /** Falls back to the default collection if the user can no longer add games to the chosen one. */

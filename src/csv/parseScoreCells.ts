@@ -1,0 +1,145 @@
+import type { GameFormValues } from '@/domain/gameForm';
+import type { TeamNames } from '@/domain/gameText';
+import { normalizeName, normalizeWhitespace } from '@/domain/text';
+
+import { normalizeDigits } from './cellText';
+
+export type ScoreOrder = 'homeFirst' | 'awayFirst';
+
+/** Scores as the Game Editor holds them, which `gameFormSchema` has yet to check. */
+export interface ScoreValues extends Pick<
+  GameFormValues,
+  'homeScore' | 'awayScore' | 'homeShootoutScore' | 'awayShootoutScore'
+> {
+  /** The text that is not a score, to be appended to the notes. */
+  remark: string;
+}
+
+const SCORE_PAIR = String.raw`(\d+) ?[-:‐‑‒–—−x] ?(\d+)`;
+const PENALTIES = String.raw`(?:p|pens?|penalties|pks?|pso|so|shoot-?out|i\. ?e)\.?`;
+
+/** Captures the text before the first pair of numbers, the two numbers and the text after them. */
+const SCORE_PATTERN = new RegExp(String.raw`^(|.*?[ ,:(])${SCORE_PAIR}(.*)$`);
+const MAX_SCORE_CELL_LENGTH = 200;
+/** "(4) 1–1 (3)", as results sites write a shoot-out. */
+const ENCLOSING_SHOOTOUT_PATTERN = new RegExp(String.raw`^\((\d+)\) ?${SCORE_PAIR} ?\((\d+)\)$`);
+const SHOOTOUT_PATTERN = new RegExp(
+  String.raw`${SCORE_PAIR} ?(?:on )?${PENALTIES}(?![a-z])|\b${PENALTIES}:? ?${SCORE_PAIR}`,
+  'i',
+);
+const PENALTIES_PATTERN = new RegExp(String.raw`\b${PENALTIES}(?![a-z])`, 'i');
+/** Extra time, overtime, extra innings or a half-time score, none of which changes the result. */
+const QUALIFIER_PATTERN = new RegExp(
+  String.raw`\b(?:a\.?e\.?t|et|(?:after )?extra time|\d?ot|overtime|so|ft|final|n\. ?v|f/\d+|(?:in )?\d+ inn(?:ings)?)\b|\((?:\d+|(?:ht:? )?${SCORE_PAIR}(?: ht)?)\)`,
+  'gi',
+);
+const PUNCTUATION_PATTERN = /^[ ()[\].,;*]*$/;
+const RESULT_PATTERN =
+  /^(?:(.*) )?(?:(w|win|wins|won)|(l|loss|lose|lost)|d|draw|drew|t|tie|tied)[ ,:(]*$/;
+const NUMBER_PATTERN = /^[-+−]?\d+(?:[.,]\d+)?$/;
+/** "1 (4)": one side's score and shoot-out score. */
+const SIDE_SHOOTOUT_PATTERN = /^(\d+)\s?\((\d+)\)$/;
+
+function createValues(scores: string[], shootoutScores: string[], remark: string): ScoreValues {
+  const [homeScore = '', awayScore = ''] = scores;
+  const [homeShootoutScore = '', awayShootoutScore = ''] = shootoutScores;
+  return { homeScore, awayScore, homeShootoutScore, awayShootoutScore, remark };
+}
+
+/** Returns "3" for "3.0", which is how a column of numbers with blanks is often saved. */
+export function removeZeroFraction(cell: string): string {
+  return cell.replace(/^(\d+)[.,]00?$/, '$1');
+}
+
+/** Returns the one side whose name is `name`, or else contains it as whole words. */
+function findSide(name: string, teamNames: TeamNames): 'home' | 'away' | null {
+  const names = [teamNames.homeName, teamNames.awayName].map(normalizeName);
+  const [isHome, isAway] = names.map(teamName =>
+    names.includes(name) ? teamName === name : ` ${teamName} `.includes(` ${name} `),
+  );
+  if (isHome !== isAway) {
+    return isHome ? 'home' : 'away';
+  }
+  return name === 'home' || name === 'away' ? name : null;
+}
+
+/** Returns the order of `scores` that agrees with a result such as "Gulls L", or null if unknown. */
+function getResultOrder(result: string, scores: string[], teamNames: TeamNames): ScoreOrder | null {
+  const match = RESULT_PATTERN.exec(normalizeName(result));
+  if (!match) {
+    return null;
+  }
+  const [, name = '', winWord, lossWord] = match;
+  const difference = Number(scores[0]) - Number(scores[1]);
+  if (!winWord && !lossWord) {
+    return difference === 0 ? 'homeFirst' : null;
+  }
+  const side = findSide(name, teamNames);
+  if (side === null || difference === 0) {
+    return null;
+  }
+  const isHomeWin = side === (winWord ? 'home' : 'away');
+  const isWinnerFirst = difference > 0;
+  return isHomeWin === isWinnerFirst ? 'homeFirst' : 'awayFirst';
+}
+
+/** Reads the text after a score. Returns null if it may mean that the score is not the result. */
+function parseSuffix(
+  suffix: string,
+  isDraw: boolean,
+): { shootoutScores: string[]; remark: string } | null {
+  const shootout = SHOOTOUT_PATTERN.exec(suffix);
+  const otherText = suffix.replace(SHOOTOUT_PATTERN, '');
+  if (PUNCTUATION_PATTERN.test(otherText.replace(QUALIFIER_PATTERN, ''))) {
+    return {
+      shootoutScores: shootout?.slice(1).filter(Boolean) ?? [],
+      remark: PUNCTUATION_PATTERN.test(otherText) ? '' : suffix,
+    };
+  }
+  return isDraw && PENALTIES_PATTERN.test(suffix) ? { shootoutScores: [], remark: suffix } : null;
+}
+
+/** Reads a cell that holds both scores. A result that names a side overrides `scoreOrder`. */
+export function parseCombinedScore(
+  cell: string,
+  teamNames: TeamNames,
+  scoreOrder: ScoreOrder,
+): ScoreValues {
+  const unscoredValues = createValues([], [], cell);
+  const text = normalizeWhitespace(normalizeDigits(cell)).replace(
+    ENCLOSING_SHOOTOUT_PATTERN,
+    '$2-$3 ($1-$4 pens)',
+  );
+  const match = text.length <= MAX_SCORE_CELL_LENGTH && SCORE_PATTERN.exec(text);
+  if (!match) {
+    return unscoredValues;
+  }
+  const [, result, firstScore, secondScore, suffixText] = match;
+  const scores = [firstScore, secondScore];
+  const isDraw = Number(firstScore) === Number(secondScore);
+  const suffix = parseSuffix(suffixText.trim(), isDraw);
+  if (!suffix) {
+    return unscoredValues;
+  }
+  const { shootoutScores, remark } = suffix;
+  const decidingScores = isDraw && shootoutScores.length > 0 ? shootoutScores : scores;
+  const order = result === '' ? scoreOrder : getResultOrder(result, decidingScores, teamNames);
+  if (order === null) {
+    return unscoredValues;
+  }
+  return order === 'homeFirst'
+    ? createValues(scores, shootoutScores, remark)
+    : createValues(scores.toReversed(), shootoutScores.toReversed(), remark);
+}
+
+/** Reads one cell per side. Either can be blank; text in one leaves the game unscored. */
+export function parseSideScores(homeCell: string, awayCell: string): ScoreValues {
+  const cells = [homeCell, awayCell].map(normalizeDigits);
+  const [home, away] = cells.map(cell => SIDE_SHOOTOUT_PATTERN.exec(cell));
+  if (home && away) {
+    return createValues([home[1], away[1]], [home[2], away[2]], '');
+  }
+  return cells.every(cell => cell === '' || NUMBER_PATTERN.test(cell))
+    ? createValues(cells.map(removeZeroFraction), [], '')
+    : createValues([], [], [...new Set(cells)].filter(Boolean).join(' – '));
+}

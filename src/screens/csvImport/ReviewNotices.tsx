@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import type { ParsedCsv } from '@/csv/parseGamesCsv';
+import { formatCount } from '@/domain/text';
+
+import { describeIgnoredColumns, describeRejectedRow } from './importText';
+import { RejectedRowList } from './RejectedRowList';
+
+/** Says what the import would leave out. */
+export function ReviewNotices({ parsedCsv }: { parsedCsv: ParsedCsv }): ReactElement {
+  const [isListOpen, setIsListOpen] = useState(false);
+  const { games, rejectedRows, ignoredColumns, unreadScoreCount } = parsedCsv;
+  const rejectionTitle = `${formatCount(rejectedRows.length, 'row')} can’t be imported`;
+
+  return (
+    <>
+      {games.length === 0 && rejectedRows.length === 0 && (
+        <Notice tone="warning" message="This file has headings but no games. Choose another." />
+      )}
+      {rejectedRows.length > 0 && (
+        <Notice
+          tone="warning"
+          title={rejectionTitle}
+          message={describeRejectedRow(rejectedRows[0])}
+          action={
+            rejectedRows.length > 1
+              ? { label: 'See all rows', onPress: () => setIsListOpen(true) }
+              : undefined
+          }
+        />
+      )}
+      {unreadScoreCount > 0 && (
+        <Notice
+          title={`${formatCount(unreadScoreCount, 'score isn’t', 'scores aren’t')} clear`}
+          message="Text such as “W” or “abandoned” goes into the game’s notes, and the game has no score."
+        />
+      )}
+      {ignoredColumns.length > 0 && (
+        <Notice
+          title={`${formatCount(ignoredColumns.length, 'column')} won’t be imported`}
+          message={describeIgnoredColumns(ignoredColumns)}
+        />
+      )}
+      {isListOpen && (
+        <Sheet isFullHeight title={rejectionTitle} onClose={() => setIsListOpen(false)}>
+          <RejectedRowList rows={rejectedRows} />
+        </Sheet>
+      )}
+    </>
+  );
+}
