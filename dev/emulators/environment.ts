@@ -1,6 +1,6 @@
 import type { EmulatorPorts } from './settings';
 
-export interface EmulatorAddress {
+interface EmulatorAddress {
   host: string;
   ports: EmulatorPorts;
 }

@@ -11,7 +11,7 @@ import {
 } from './documents';
 import { THUMBNAIL_SUFFIX } from './media';
 
-export const MAX_DISPLAY_LABEL_LENGTH = 40;
+const MAX_DISPLAY_LABEL_LENGTH = 40;
 const MAX_PUSH_TOKEN_LENGTH = 1024;
 
 export const displayLabelSchema = Joi.string().trim().max(MAX_DISPLAY_LABEL_LENGTH);

@@ -30,9 +30,8 @@ interface EmbeddedFields {
 }
 
 export type EmbeddedTeam = EmbeddedFields & Pick<Team, 'level'>;
-export type EmbeddedLeague = EmbeddedFields & Pick<League, 'seasonStartMonth'>;
-export type EmbeddedVenue = EmbeddedFields &
-  Pick<Venue, 'city' | 'country' | 'latitude' | 'longitude'>;
+type EmbeddedLeague = EmbeddedFields & Pick<League, 'seasonStartMonth'>;
+type EmbeddedVenue = EmbeddedFields & Pick<Venue, 'city' | 'country' | 'latitude' | 'longitude'>;
 
 /** Copies of the records that a game's `homeTeamId`, `awayTeamId`, `leagueId` and `venueId` name. */
 export interface EmbeddedCatalog {
@@ -62,7 +61,7 @@ export interface Tombstone extends VersionedDocument {
 export type ParticipantDocument = Omit<Participant, 'id' | 'collectionId'> & VersionedDocument;
 
 /** Its document id is the profile's `deviceId`. */
-export interface DeviceDocument extends VersionedDocument {
+interface DeviceDocument extends VersionedDocument {
   pushToken: string | null;
   notifyOnSharedPhotos: boolean;
 }
