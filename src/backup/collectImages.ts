@@ -63,9 +63,11 @@ async function downloadImages(
     }
   }
 
+  // A download cannot be stopped, so Cancel does not wait for it.
+  const abortEvent = new Promise(resolve => task.signal.addEventListener('abort', resolve));
   await task.processItems(splitIntoChunks(photos, CONCURRENT_DOWNLOAD_COUNT), async chunk => {
     if (consecutiveFailureCount < MAX_CONSECUTIVE_FAILURE_COUNT) {
-      await Promise.all(chunk.map(downloadImage));
+      await Promise.race([Promise.all(chunk.map(downloadImage)), abortEvent]);
     }
   });
   return missingImageCount;

@@ -4,8 +4,7 @@ import { dateTimeSchema } from '@/domain/fieldSchemas';
 import type { SyncedKind } from '@/domain/records';
 import { DEFAULT_SEASON_START_MONTH } from '@/domain/seasons';
 
-/** A record as parsed from JSON, before validation. */
-export type RawRecord = Record<string, unknown>;
+import { removePrototypeField, type RawRecord } from './RawRecord';
 
 const DATE_TIME_FIELDS = ['createdAt', 'updatedAt', 'deletedAt', 'takenAt'];
 const UTC_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
@@ -113,6 +112,8 @@ export function completeRecord(
   index: number,
   backupTime: number,
 ): RawRecord {
+  removePrototypeField(source);
+  removePrototypeField(source.fieldUpdatedAt);
   const record = { ...source };
   normalizeFields(record);
   const omittedFields = applyDefaults(record, EDITABLE_DEFAULTS[kind]);

@@ -7,7 +7,8 @@ import { LongTask } from '@/domain/LongTask';
 import { BACKUP_FORMAT_VERSION, type BackupManifest, type BackupRecords } from './BackupManifest';
 import { describeValidationError } from './describeValidationError';
 import { assertManifestSize } from './limits';
-import { isRawRecord, readRecords, type RawRecordLists } from './readRecords';
+import { isRawRecord, removePrototypeField } from './RawRecord';
+import { readRecords, type RawRecordLists } from './readRecords';
 
 export const NOT_A_BACKUP_MESSAGE =
   'It isn’t a Bleacherbook backup. Choose the .json or .zip file that Back up made.';
@@ -63,6 +64,7 @@ export async function deserializeBackupManifest(
       'It was made by a newer version of Bleacherbook. Update the app, then try again.',
     );
   }
+  removePrototypeField(source);
   const { error, value } = manifestSchema.validate(source);
   if (error) {
     throw new UserFacingError(`The file is damaged: ${describeValidationError(error)}.`);

@@ -4,6 +4,8 @@ import type { BackupContext } from './BackupContext';
 import { measureLocalImages } from './collectImages';
 import { selectBackupContents } from './selectBackupContents';
 
+const EMPTY_MANIFEST_BYTE_COUNT = 200;
+
 export interface BackupEstimate {
   gameCount: number;
   photoCount: number;
@@ -19,7 +21,7 @@ export async function estimateBackup(
   task: LongTask,
 ): Promise<BackupEstimate> {
   const { records } = selectBackupContents(context.storage.repository.getJournal());
-  let manifestByteCount = 0;
+  let manifestByteCount = EMPTY_MANIFEST_BYTE_COUNT;
   await task.processItems(Object.values(records).flat(), record => {
     manifestByteCount += JSON.stringify(record).length;
   });

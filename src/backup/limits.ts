@@ -3,8 +3,8 @@ import { UserFacingError } from '@/domain/errors';
 import type { FileSystem } from '@/platform/FileSystem';
 
 export const MAX_MANIFEST_BYTE_COUNT = 100 * BYTES_PER_MEGABYTE;
-/** Left free, so that the journal can still be saved. */
-const RESERVED_BYTE_COUNT = 10 * BYTES_PER_MEGABYTE;
+/** Room for zip headers, kept small so that a nearly full phone can still back up its records. */
+const RESERVED_BYTE_COUNT = 2 * BYTES_PER_MEGABYTE;
 
 export function assertManifestSize(byteCount: number): void {
   if (byteCount > MAX_MANIFEST_BYTE_COUNT) {

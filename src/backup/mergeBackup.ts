@@ -65,6 +65,7 @@ export async function mergeBackup(
   task = new LongTask(),
 ): Promise<RestoreSummary> {
   const { repository } = storage;
+  const { birthday } = backup.manifest;
   const journal = repository.getJournal();
   const records = await toLocalRecords(backup.manifest, journal, task.createSubtask(0, 0.1));
   const photos = listRestorablePhotos(journal, records);
@@ -74,12 +75,17 @@ export async function mergeBackup(
     queueFilledPhotos(transaction, imagePlan),
   );
   return runWithNewImages(storage, imagePlan, task.createSubtask(0.2, 0.5), () =>
-    repository.runTransaction(async transaction => ({
-      mode: 'merge',
-      outcomeCounts: await mergeRecords(transaction, records, task.createSubtask(0.5, 0.95)),
-      ...countDeletedGames(transaction, records),
-      filledImageCount,
-      missingImageCount: imagePlan.missingImageCount,
-    })),
+    repository.runTransaction(async transaction => {
+      if (birthday && transaction.profile.birthday === null) {
+        transaction.updateProfile({ birthday });
+      }
+      return {
+        mode: 'merge',
+        outcomeCounts: await mergeRecords(transaction, records, task.createSubtask(0.5, 0.95)),
+        ...countDeletedGames(transaction, records),
+        filledImageCount,
+        missingImageCount: imagePlan.missingImageCount,
+      };
+    }),
   );
 }

@@ -48,16 +48,19 @@ export function foldBackupDefault(journal: Journal, records: LocalRecords): Loca
   };
 }
 
-/** Folds the journal's default collection into the backup's, if it never synced. */
-function foldLocalDefault(transaction: JournalTransaction, records: LocalRecords): void {
-  const { journal } = transaction;
-  const defaults = findDistinctDefaults(journal, records);
-  if (defaults && isLocalOnly(journal, 'collection', defaults.localDefault.id)) {
-    const target = transaction.findRecord('collection', defaults.backupDefaultId);
-    if (target?.deletedAt === null) {
-      foldCollection(transaction, defaults.localDefault, target);
-    }
+/** Folds the journal's default collection into the backup's, if it never synced. Returns whether it did. */
+function foldLocalDefault(
+  transaction: JournalTransaction,
+  { localDefault, backupDefaultId }: DefaultCollections,
+): boolean {
+  const target = transaction.findRecord('collection', backupDefaultId);
+  if (
+    target?.deletedAt === null &&
+    isLocalOnly(transaction.journal, 'collection', localDefault.id)
+  ) {
+    foldCollection(transaction, localDefault, target);
   }
+  return !transaction.findRecord('collection', localDefault.id);
 }
 
 function mergeCollection(
@@ -88,9 +91,11 @@ export function mergeCollections(
       .filter(({ record }) => !transaction.journal.games.has(record.id))
       .map(({ record }) => record.collectionId),
   );
+  const defaults = findDistinctDefaults(transaction.journal, records);
   for (const collection of records.collections) {
-    const hasNewGames = idsWithNewGames.has(collection.record.id);
-    outcomeCounts.collection[mergeCollection(transaction, collection, hasNewGames)] += 1;
+    const { id } = collection.record;
+    const outcome = mergeCollection(transaction, collection, idsWithNewGames.has(id));
+    const isFolded = id === defaults?.backupDefaultId && foldLocalDefault(transaction, defaults);
+    outcomeCounts.collection[isFolded ? 'updated' : outcome] += 1;
   }
-  foldLocalDefault(transaction, records);
 }

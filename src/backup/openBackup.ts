@@ -20,7 +20,7 @@ export interface OpenedBackup {
   /** The absolute path of each extracted image, by photo id. */
   imagePaths: ReadonlyMap<string, string>;
   /** Removes the temporary files. Never rejects. */
-  close: () => Promise<void>;
+  removeFiles: () => Promise<void>;
 }
 
 async function readManifest(
@@ -65,7 +65,7 @@ async function readBackupFile(
   services: BackupContext['services'],
   path: string,
   task: LongTask,
-): Promise<Omit<OpenedBackup, 'close'>> {
+): Promise<Omit<OpenedBackup, 'removeFiles'>> {
   const { fileSystem } = services;
   if ((await fileSystem.getFileSize(path)) === 0) {
     throw new UserFacingError('The file is empty.');
@@ -100,7 +100,7 @@ export async function openBackup(
 ): Promise<OpenedBackup> {
   const { fileSystem } = services;
   const ownedPaths = [temporaryPath];
-  async function close(): Promise<void> {
+  async function removeFiles(): Promise<void> {
     await Promise.all(ownedPaths.map(path => fileSystem.removePath(path).catch(console.warn)));
   }
 
@@ -112,9 +112,9 @@ export async function openBackup(
     await fileSystem.moveFile(temporaryPath, path);
     const contents = await readBackupFile(services, path, task);
     task.throwIfAborted();
-    return { ...contents, close };
+    return { ...contents, removeFiles };
   } catch (error) {
-    await close();
+    await removeFiles();
     throw error;
   }
 }

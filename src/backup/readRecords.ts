@@ -10,9 +10,10 @@ import {
   type BackupRecord,
   type BackupRecords,
 } from './BackupManifest';
-import { completeRecord, type RawRecord } from './completeRecord';
+import { completeRecord } from './completeRecord';
 import { describeValidationError } from './describeValidationError';
 import { isSafePath } from './isSafePath';
+import { isRawRecord } from './RawRecord';
 
 export type RawRecordLists = Record<keyof BackupRecords, readonly unknown[]>;
 type IdsByKind = Map<SyncedKind, Set<string>>;
@@ -58,10 +59,6 @@ const REFERENCES: Partial<Record<SyncedKind, [field: string, kind: SyncedKind][]
   photo: [['gameId', 'game']],
   attendance: [['gameId', 'game']],
 };
-
-export function isRawRecord(value: unknown): value is RawRecord {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 /** Returns why `record` cannot join the records in `idsByKind`, or null if it can. */
 function findConflict(kind: SyncedKind, record: BackupRecord, idsByKind: IdsByKind): string | null {

@@ -2,7 +2,7 @@ import { NO_DELETION } from '@/domain/deletion';
 import { getRecord, type Journal } from '@/domain/journal';
 import type { LongTask } from '@/domain/LongTask';
 import { toLocalPhoto } from '@/domain/photos';
-import type { CatalogKind, SyncedKind } from '@/domain/records';
+import { CATALOG_KINDS, type CatalogKind, type SyncedKind } from '@/domain/records';
 import type { JournalTransaction } from '@/storage/JournalTransaction';
 import type { StoredRecordByKind } from '@/storage/storedRecords';
 import { saveRestoredRecord } from '@/sync/saveRestoredRecord';
@@ -26,8 +26,6 @@ export interface LocalRecords {
   photos: LocalRecord<'photo'>[];
   attendance: LocalRecord<'attendance'>[];
 }
-
-const CATALOG_KINDS: CatalogKind[] = ['team', 'league', 'venue'];
 
 /** Replaces the fields that describe the device that made the backup with this device's. */
 export async function toLocalRecords(

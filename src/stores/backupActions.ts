@@ -19,10 +19,10 @@ export interface BackupActions {
     options: { includesPhotos: boolean; destination: ExportDestination },
     task?: LongTask,
   ) => Promise<BackupSummary | null>;
-  /** Resolves to null if the user picks no file. The caller restores or closes the backup. */
+  /** Resolves to null if the user picks no file. The caller restores the backup or removes its files. */
   pickBackup: (task?: LongTask) => Promise<OpenedBackup | null>;
   countReplaceLosses: (backup: OpenedBackup) => ReplaceLosses;
-  /** Closes `backup`, whatever the outcome. */
+  /** Removes the temporary files of `backup`, whatever the outcome. */
   restoreBackup: (
     backup: OpenedBackup,
     mode: RestoreMode,
@@ -71,6 +71,6 @@ export function createBackupActions(
     restoreBackup: (backup, mode, task) =>
       cloud
         .runWithSyncPaused(() => RESTORE_OPERATIONS[mode](storage, backup, task))
-        .finally(backup.close),
+        .finally(backup.removeFiles),
   };
 }

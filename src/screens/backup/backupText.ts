@@ -12,11 +12,11 @@ export function describeArchive(estimate: BackupEstimate | null): string {
   const size = formatByteCount(manifestByteCount + imageByteCount);
   const downloads =
     downloadCount > 0 ? `, plus ${formatCount(downloadCount, 'photo')} to download` : '';
-  return `${description} About ${size}${downloads}.`;
+  return `${description}\nAbout ${size}${downloads}.`;
 }
 
 export function describeManifest(estimate: BackupEstimate | null): string {
-  const size = estimate ? ` About ${formatByteCount(estimate.manifestByteCount)}.` : '';
+  const size = estimate ? `\nAbout ${formatByteCount(estimate.manifestByteCount)}.` : '';
   return `Games, notes and favourites in one small file.${size}`;
 }
 

@@ -12,6 +12,8 @@ import { formatCount } from '@/domain/text';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { ContentCounts } from '@/screens/backup/ContentCounts';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface BackupPreviewProps {
   backup: OpenedBackup;
   onRestore: (mode: RestoreMode) => void;
@@ -32,7 +34,7 @@ export function BackupPreview({ backup, onRestore }: BackupPreviewProps): ReactE
     <>
       <Section
         title={`Made ${formatDateTime(manifest.createdAt)}`}
-        footnote={otherCounts.join(' · ')}>
+        footnote={otherCounts.map(text => text.replace(' ', NO_BREAK_SPACE)).join(' · ')}>
         <ContentCounts gameCount={manifest.games.length} photoCount={imagePaths.size} />
       </Section>
       {absentImageCount > 0 && (

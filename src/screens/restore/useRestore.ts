@@ -30,13 +30,13 @@ export function useRestore(): Restore {
   const [backup, setBackup] = useState<OpenedBackup | null>(null);
   const [isRestoring, setIsRestoring] = useState(false);
   const [summary, setSummary] = useState<RestoreSummary | null>(null);
-  // A restore closes its backup itself, once it has stopped using the files.
+  // A restore removes its backup's files itself, once it has stopped using them.
   const restoredBackupRef = useRef<OpenedBackup | null>(null);
 
   useEffect(
     () => () => {
       if (backup !== restoredBackupRef.current) {
-        backup?.close();
+        backup?.removeFiles();
       }
     },
     [backup],
