@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listTemporaryFiles, readFixture } from '../support/backupSteps';
+import { chooseBackup } from '../support/chooseBackup';
 import { buildGame, buildPhoto } from '../support/recordFactories';
 import { renderSeededApp } from '../support/renderSeededApp';
 
