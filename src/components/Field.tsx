@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '@/theme';
 
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 export interface FieldProps {
   label: string;
@@ -26,11 +27,7 @@ export function Field({
       <View style={[styles.outline, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {children}
       </View>
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="label" color="error">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <AppText variant="caption" color="textSecondary">
           {hint}

@@ -30,6 +30,8 @@ interface OptionSheetProps<Value> {
 }
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
+/** This many options stay visible above the keyboard. */
+const MAX_AUTOFOCUS_OPTION_COUNT = 3;
 
 /** A single-choice list in a sheet. A long list is searchable and virtualized. */
 export function OptionSheet<Value>({
@@ -92,7 +94,7 @@ export function OptionSheet<Value>({
           value={query}
           onChangeText={setQuery}
           autoCapitalize="words"
-          autoFocus={options.length === 0}
+          autoFocus={options.length <= MAX_AUTOFOCUS_OPTION_COUNT}
         />
       </View>
       <FlashList

@@ -1,5 +1,6 @@
+import { getSearchText } from './catalog/catalogNames';
 import type { Journal } from './journal';
-import type { CatalogRecord, League, Team, TeamLevel, Venue } from './records';
+import type { CatalogRecord, Team, TeamLevel, Venue } from './records';
 import { normalizeName } from './text';
 
 /** Returns the records whose normalized name equals that of `name`, hidden ones last. */
@@ -8,7 +9,9 @@ export function listRecordsByName<R extends CatalogRecord>(
   name: string,
 ): R[] {
   const normalizedName = normalizeName(name);
+  // The search text is cached, so a keystroke normalizes only the names that could match.
   return [...records.values()]
+    .filter(record => getSearchText(record).startsWith(normalizedName))
     .filter(record => normalizeName(record.name) === normalizedName)
     .sort((left, right) => Number(left.isHidden) - Number(right.isHidden));
 }
@@ -19,10 +22,6 @@ export function findTeam(
   level: TeamLevel,
 ): Team | undefined {
   return listRecordsByName(teams, name).find(team => team.level === level);
-}
-
-export function findLeague(leagues: Journal['leagues'], name: string): League | undefined {
-  return listRecordsByName(leagues, name).at(0);
 }
 
 export function findVenue(

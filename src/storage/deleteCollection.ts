@@ -46,9 +46,11 @@ export async function mergeCollection(
   targetId: string | null,
   task = new LongTask(),
 ): Promise<void> {
+  const downloadTask = task.createSubtask(0, 0.8);
+  const moveTask = task.createSubtask(0.8, 1);
   const initialJournal = storage.repository.getJournal();
   const downloadedIds = new Set(listPhotoIds(initialJournal, sourceId));
-  await task.processItems(listGames(initialJournal, sourceId), game =>
+  await downloadTask.processItems(listGames(initialJournal, sourceId), game =>
     downloadGameImages(storage, game.id),
   );
   await storage.repository.runTransaction(async transaction => {
@@ -60,10 +62,9 @@ export async function mergeCollection(
       throw new UserFacingError('You can no longer add games to the collection you chose.');
     }
     const collectionId = targetId ?? ensureDefaultCollection(transaction).id;
-    for (const game of listGames(journal, sourceId)) {
-      task.throwIfAborted();
-      await moveGame(transaction, storage.photoFiles, game, collectionId);
-    }
+    await moveTask.processItems(listGames(journal, sourceId), game =>
+      moveGame(transaction, storage.photoFiles, game, collectionId),
+    );
     markCollectionDeleted(transaction, sourceId);
   });
 }

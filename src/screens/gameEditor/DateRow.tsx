@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { FieldError } from '@/components/FieldError';
 import { Notice } from '@/components/Notice';
 import { isAfterTomorrow } from '@/domain/gameEditor/drafts';
 import type { GameFormValues } from '@/domain/gameForm';
@@ -11,7 +12,6 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
-import { FieldError } from './FieldError';
 import { TicketField } from './TicketField';
 
 export function DateRow(): ReactElement {

@@ -4,12 +4,12 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { TeamPicker } from '@/components/catalogPicker/TeamPicker';
+import { FieldError } from '@/components/FieldError';
 import { TeamAvatar } from '@/components/TeamAvatar';
 import type { GameFormValues } from '@/domain/gameForm';
 import type { Team } from '@/domain/records';
 import { colors, radius } from '@/theme';
 
-import { FieldError } from './FieldError';
 import { ScoreInput } from './ScoreInput';
 import { TicketField } from './TicketField';
 

@@ -1,7 +1,10 @@
 import { useRef, type RefObject } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import type { LayoutChangeEvent } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardController,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { GameFormValues } from '@/domain/gameForm';
@@ -33,7 +36,10 @@ export function useErrorScrolling(): ErrorScrolling {
     },
     scrollToFirstError(errors) {
       const offsets = Object.keys(errors).map(fieldName => offsetsByFieldName.get(fieldName) ?? 0);
-      scrollRef.current?.scrollTo({ y: Math.min(...offsets), animated: !isMotionReduced });
+      // The scroll view sets its own offset on each frame while the keyboard closes.
+      KeyboardController.dismiss().then(() =>
+        scrollRef.current?.scrollTo({ y: Math.min(...offsets), animated: !isMotionReduced }),
+      );
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from './AppText';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   return message ? (
