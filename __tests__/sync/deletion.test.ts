@@ -3,6 +3,7 @@ import { listRecoverableGames } from '@/domain/deletion';
 import { getGamePhotos } from '@/domain/photos';
 
 import { readDocument, readRecord } from '../support/emulators/adminFirestore';
+import { interceptTransaction } from '../support/emulators/interceptTransaction';
 import { startDevicePair, waitUntil } from '../support/emulators/TestDevice';
 
 let phone, tablet, collectionId, gameId, images;
@@ -73,6 +74,23 @@ describe('a deleted game', () => {
     expect(
       await phone.connection.createMediaStore(collectionId).download(photo.id, downloadPath),
     ).toBe(false);
+  });
+
+  it('leaves a device whose upload of it was in flight during the purge', async () => {
+    await tablet.reconnect();
+    const interception = interceptTransaction(tablet);
+    await tablet.editGame(gameId, { notes: 'In flight' });
+    await interception.committed;
+    await phone.actions.deleteGame(gameId);
+    await phone.actions.purgeGame(gameId);
+    await phone.waitUntilSynced();
+    const laterGameId = await phone.logGame({ collectionId });
+    await waitUntil(() => expect(tablet.getGame(laterGameId)).toBeDefined());
+
+    interception.deliverReply();
+    await tablet.waitUntilSynced();
+
+    expect(tablet.getGame(gameId)).toBeUndefined();
   });
 
   it('stays deleted when it is purged weeks after an offline restore', async () => {

@@ -22,6 +22,10 @@ export function toRawDocument(snapshot: QueryDocumentSnapshot): RawDocument {
   return { id: snapshot.id, data: snapshot.data() };
 }
 
+function getSyncedAt(snapshot: QueryDocumentSnapshot): number {
+  return snapshot.get('syncedAt').toMillis();
+}
+
 /**
  * Listens for the documents written since `cursor`. A long history arrives in pages, each with its
  * own cursor, so that it is never in memory at once and an interrupted download resumes.
@@ -32,6 +36,7 @@ export function subscribeToChanges(
   { onValue, onError }: Observer<RemoteChanges>,
 ): () => void {
   const recentTime = serverTime - CURSOR_OVERLAP_MS;
+  let latestTime = serverTime;
 
   function startListener(start: QueryConstraint, isPaged: boolean): () => void {
     const constraints = [orderBy('syncedAt'), start, ...(isPaged ? [limit(PAGE_SIZE)] : [])];
@@ -44,20 +49,20 @@ export function subscribeToChanges(
   }
 
   function handleSnapshot(snapshot: QuerySnapshot, isFullPage: boolean): void {
-    const documents = snapshot
-      .docChanges()
-      .filter(change => change.type !== 'removed')
-      .map(change => toRawDocument(change.doc));
-    if (snapshot.metadata.fromCache) {
-      onValue({ documents, cursor: null, isCurrent: false });
+    const documents: RawDocument[] = [];
+    for (const change of snapshot.docChanges()) {
+      if (change.type !== 'removed') {
+        documents.push(toRawDocument(change.doc));
+        latestTime = Math.max(latestTime, getSyncedAt(change.doc));
+      }
+    }
+    const { fromCache } = snapshot.metadata;
+    if (fromCache || !isFullPage) {
+      onValue({ documents, cursor: fromCache ? null : latestTime, isCurrent: !fromCache });
       return;
     }
-    const lastDocument = snapshot.docs.at(-1);
-    const lastTime: number = lastDocument?.get('syncedAt').toMillis() ?? 0;
-    if (!isFullPage) {
-      onValue({ documents, cursor: Math.max(lastTime, serverTime), isCurrent: true });
-      return;
-    }
+    const lastDocument = snapshot.docs[PAGE_SIZE - 1];
+    const lastTime = getSyncedAt(lastDocument);
     unsubscribe();
     // A page boundary among recent writes could skip one that becomes visible late.
     unsubscribe =

@@ -8,7 +8,7 @@ export interface SyncQueueEntry {
   recordId: string;
   /** The game of a photo; null for other kinds. */
   gameId: string | null;
-  /** Incremented by each change, so that an upload removes only the version that it sent. */
+  /** Incremented by each local or downloaded change. An upload settles only the version that it sent. */
   version: number;
   /** True from the creation of the record until its first upload starts. */
   isLocalOnly: boolean;

@@ -4,7 +4,6 @@ import type { Game, Photo } from '@/domain/records';
 import type { JournalTransaction } from '@/storage/JournalTransaction';
 
 import { removeGame } from '../local/removeGame';
-import { retryEntry } from '../upload/failedEntries';
 
 /** The reply to a restore can overtake the snapshot of the tombstone that it replaced. */
 function isRestoredSince(record: Game | Photo, tombstone: Tombstone): boolean {
@@ -43,13 +42,12 @@ export function applyTombstone(
   game: Game,
   tombstone: Tombstone,
 ): readonly Photo[] {
-  const isGame = tombstone.gameId === null;
-  const entry = transaction.findQueueEntry(isGame ? 'game' : 'photo', tombstone.id);
-  if (entry) {
-    retryEntry(transaction, entry.id);
+  const kind = tombstone.gameId === null ? 'game' : 'photo';
+  const record = kind === 'game' ? game : findPhoto(transaction.journal, game.id, tombstone.id);
+  if (record && transaction.findQueueEntry(kind, record.id)) {
+    transaction.enqueueRecord(kind, record);
     return [];
   }
-  const record = isGame ? game : findPhoto(transaction.journal, game.id, tombstone.id);
   if (!record || isRestoredSince(record, tombstone)) {
     return [];
   }

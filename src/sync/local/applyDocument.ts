@@ -34,15 +34,19 @@ function confirmRecord(transaction: JournalTransaction, kind: SyncedKind, id: st
   }
 }
 
-/** Whether a queued restore overrides the server's deletion is for its upload to decide. */
 function mergeDeletable<R extends Game | SyncedPhoto>(
   transaction: JournalTransaction,
   kind: 'game' | 'photo',
   server: R,
   local: R,
 ): R {
-  const isRestoring = Boolean(transaction.findQueueEntry(kind, local.id)?.restoredAt);
-  return isRestoring && server.deletedAt !== null ? local : mergeRecord(kind, server, local);
+  const entry = transaction.findQueueEntry(kind, local.id);
+  if (entry && !isDeepEqual(server, local)) {
+    // The reply to an upload in flight can be older than `server`, so it must not settle the entry.
+    transaction.putRecord('syncQueueEntry', { ...entry, version: entry.version + 1 });
+  }
+  // Whether a queued restore overrides the server's deletion is for its upload to decide.
+  return entry?.restoredAt && server.deletedAt !== null ? local : mergeRecord(kind, server, local);
 }
 
 function applyCollection(transaction: JournalTransaction, document: CollectionDocument): void {
