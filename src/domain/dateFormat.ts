@@ -9,6 +9,8 @@ const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   /** January 2027 */
   monthAndYear: { month: 'long', year: 'numeric' },
+  /** Jan 2027 */
+  shortMonthAndYear: { month: 'short', year: 'numeric' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },
   shortWeekday: { weekday: 'short' },
