@@ -12,7 +12,8 @@ interface MetroOptions {
   /** Defaults to a free port. */
   port?: number;
   environment?: Record<string, string>;
-  isOutputShown?: boolean;
+  /** Whether Metro prints its log and reloads the app when a file changes. */
+  isInteractive?: boolean;
 }
 
 export interface MetroServer {
@@ -33,7 +34,7 @@ function isResponding(url: string): Promise<boolean> {
 export async function startMetro({
   port: requestedPort,
   environment = {},
-  isOutputShown = false,
+  isInteractive = false,
 }: MetroOptions = {}): Promise<MetroServer> {
   const port = requestedPort ?? (await findFreePorts(1))[0];
   if (!(await isPortFree(port))) {
@@ -44,9 +45,10 @@ export async function startMetro({
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', PREVIEW_DIRECTORY, '--port', String(port)],
     {
-      stdio: ['ignore', isOutputShown ? 'inherit' : 'ignore', 'inherit'],
+      stdio: ['ignore', isInteractive ? 'inherit' : 'ignore', 'inherit'],
       env: {
         ...process.env,
+        CI: String(!isInteractive),
         NODE_ENV: 'development',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',

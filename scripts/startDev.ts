@@ -27,7 +27,7 @@ async function tryStartEmulators(): Promise<RunningEmulators | null> {
   console.log('Starting the Firebase emulators...');
   try {
     const emulators = await startDevEmulators();
-    console.log('The emulators are ready. Test logins are under Settings > Sign in.');
+    console.log('The emulators are ready. Test logins are in Settings.');
     return emulators;
   } catch (error) {
     console.warn((error as Error).message);
@@ -45,7 +45,7 @@ async function main(): Promise<void> {
   const metro = await startMetro({
     port: Number(port),
     environment: { EXPO_PUBLIC_SAMPLE: sample },
-    isOutputShown: true,
+    isInteractive: true,
   });
   process.on('SIGINT', metro.stop).on('SIGTERM', metro.stop);
   printInstructions(metro.url);

@@ -8,21 +8,29 @@ import { launchChromium } from '../dev/launchChromium';
 import { writeSamplePictures } from '../dev/sample/pictures/writeSamplePictures';
 import { startMetro } from '../dev/startMetro';
 
-interface ScreenRoute {
-  tabName: string;
-  /** Pressed in order, after the tab. */
-  buttonNames?: RegExp[];
-}
+type Control = [role: Parameters<Page['getByRole']>[0], name: string];
 
-const SCREEN_ROUTES: Record<string, ScreenRoute> = {
-  home: { tabName: 'Home' },
-  recap: { tabName: 'Home', buttonNames: [/^Latest game/] },
-  editor: { tabName: 'Home', buttonNames: [/^Latest game/, /^Edit game/] },
-  history: { tabName: 'History' },
-  gallery: { tabName: 'Gallery' },
-  stats: { tabName: 'Stats' },
-  map: { tabName: 'Stats', buttonNames: [/map/i] },
-  settings: { tabName: 'Settings' },
+/** The controls to press, in order, to reach each screen after launch. */
+const SCREEN_ROUTES: Record<string, Control[]> = {
+  home: [['tab', 'Home']],
+  recap: [['button', 'Latest game']],
+  editor: [
+    ['button', 'Latest game'],
+    ['button', 'Edit game'],
+  ],
+  history: [['tab', 'History']],
+  gallery: [['tab', 'Gallery']],
+  stats: [['tab', 'Stats']],
+  map: [
+    ['tab', 'Settings'],
+    ['button', 'Favourites'],
+    ['radio', 'Venues'],
+    ['button', 'Venue map'],
+  ],
+  backup: [
+    ['tab', 'Settings'],
+    ['button', 'Back up'],
+  ],
 };
 
 const OUTPUT_DIRECTORY = join(__dirname, '../docs/screenshots');
@@ -30,13 +38,9 @@ const OUTPUT_WIDTH = 585;
 /** Time for transitions to end, and for images and map tiles to be drawn. */
 const RENDER_DELAY_MS = 2000;
 
-async function captureScreen(
-  page: Page,
-  { tabName, buttonNames = [] }: ScreenRoute,
-): Promise<Buffer> {
-  await page.getByRole('tab', { name: tabName }).click();
-  for (const name of buttonNames) {
-    await page.getByRole('button', { name }).first().click();
+async function captureScreen(page: Page, route: Control[]): Promise<Buffer> {
+  for (const [role, name] of route) {
+    await page.getByRole(role, { name }).first().click();
   }
   await page.waitForTimeout(RENDER_DELAY_MS);
   return page.screenshot();

@@ -8,7 +8,7 @@ import {
   CAMPUS_CONFERENCE,
   COASTAL_LEAGUE,
   NORTHERN_ICE_LEAGUE,
-  PRAIRIE_BASEBALL,
+  LOWLANDS_BASEBALL,
   SAMPLE_LEAGUES,
   type SampleLeague,
   type SampleTeam,
@@ -72,7 +72,8 @@ function createSpecialGames(today: IsoDate): SampleGame[] {
       picturePaths: [...getPicturePaths(COASTAL_LEAGUE, 'dusk'), TICKET_PICTURE_PATH],
     },
     {
-      ...createHomeGame(NORTHERN_ICE_LEAGUE, addDays(today, -12), 'day'),
+      ...createHomeGame(NORTHERN_ICE_LEAGUE, addDays(today, -12), 'dusk'),
+      picturePaths: getPicturePaths(NORTHERN_ICE_LEAGUE, 'dusk').slice(0, 1),
       scores: [3, 3],
       shootoutScores: [2, 1],
       notes: 'Watched the shoot-out through my fingers.',
@@ -87,13 +88,13 @@ function createSpecialGames(today: IsoDate): SampleGame[] {
       notes: 'A three at the buzzer, and everyone ran on to the court.',
     },
     {
-      ...createHomeGame(PRAIRIE_BASEBALL, doubleheaderDate, 'day'),
+      ...createHomeGame(LOWLANDS_BASEBALL, doubleheaderDate, 'day'),
       scores: [2, 5],
       seatLabel: 'Bleachers',
       notes: 'First of two. Sunburnt by the fifth inning.',
     },
     {
-      ...createHomeGame(PRAIRIE_BASEBALL, doubleheaderDate, 'dusk'),
+      ...createHomeGame(LOWLANDS_BASEBALL, doubleheaderDate, 'dusk'),
       scores: [7, 6],
       seatLabel: 'Bleachers',
       notes: 'A walk-off as the sun went down. Eighteen innings, four hot dogs.',
@@ -124,6 +125,8 @@ function createRandomGame(date: IsoDate, index: number, random: Random): SampleG
   const [followedScore, opponentScore] = createScores(league, random);
   const isHomeGame = random.getNumber() < 0.45;
   const hasPhotos = index < MAX_GAMES_WITH_PHOTOS && index % 6 !== 3;
+  const photoCount = index % 4 === 2 ? 2 : 1;
+  const pictureIndex = random.pickItem([0, 1, 2]);
   const picturePaths = getPicturePaths(league, LIGHTINGS[(index + 1) % LIGHTINGS.length]);
   return {
     league,
@@ -132,7 +135,7 @@ function createRandomGame(date: IsoDate, index: number, random: Random): SampleG
     scores: isHomeGame ? [followedScore, opponentScore] : [opponentScore, followedScore],
     seatLabel: random.pickItem(['', 'Block 12, row C', 'Upper tier, seat 41']),
     notes: index % 5 === 4 ? '' : league.notes[index % league.notes.length],
-    picturePaths: hasPhotos ? picturePaths.slice(random.pickItem([0, 1, 2])) : [],
+    picturePaths: hasPhotos ? picturePaths.slice(pictureIndex, pictureIndex + photoCount) : [],
   };
 }
 

@@ -11,7 +11,7 @@ import type { JournalTransaction } from '@/storage/JournalTransaction';
 
 import type { SampleGame } from './createSampleGames';
 import { insertSampleCatalog } from './insertSampleCatalog';
-import { PRAIRIE_BASEBALL } from './sampleLeagues';
+import { LOWLANDS_BASEBALL } from './sampleLeagues';
 
 const BIRTHDAY = '1991-04-12';
 const NAME_PADDING =
@@ -61,7 +61,7 @@ export function insertSampleJournal(
     const [homeTeam, awayTeam] = sampleGame.teams;
     const fields = {
       id: createRandomId(),
-      collectionId: (league === PRAIRIE_BASEBALL ? baseballCollection : defaultCollection).id,
+      collectionId: (league === LOWLANDS_BASEBALL ? baseballCollection : defaultCollection).id,
       createdBy: null,
       date,
       homeTeamId: getRecord(idsByName, homeTeam.name),

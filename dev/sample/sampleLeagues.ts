@@ -59,17 +59,17 @@ export const COASTAL_LEAGUE: SampleLeague = {
   ],
 };
 
-export const PRAIRIE_BASEBALL: SampleLeague = {
-  name: 'Prairie Baseball',
+export const LOWLANDS_BASEBALL: SampleLeague = {
+  name: 'Lowlands Baseball',
   sport: 'baseball',
   level: 'pro',
   seasonStartMonth: 1,
   offSeasonMonths: [10, 11, 12, 1, 2, 3],
   scoreRange: [1, 9],
   teams: [
-    defineTeam('Lakeside Herons', 'Boathouse Field', 'Milwaukee', 43.03, -87.92, 'US'),
-    defineTeam('Mill City Pilots', 'Granary Park', 'Minneapolis', 44.98, -93.26, 'US'),
-    defineTeam('River Bend Foxes', 'Levee Yard', 'St. Louis', 38.63, -90.2, 'US'),
+    defineTeam('Lakeside Herons', 'Boathouse Field', 'Haarlem', 52.4, 4.63, 'NL'),
+    defineTeam('Mill City Pilots', 'Granary Park', 'Hamburg', 53.6, 9.95, 'DE'),
+    defineTeam('River Bend Foxes', 'Levee Yard', 'Orléans', 47.89, 1.9, 'FR'),
   ],
   notes: [
     'Sam nearly caught a foul ball. Caught the nachos instead.',
@@ -129,7 +129,7 @@ const SUNDAY_LEAGUE: SampleLeague = {
 
 export const SAMPLE_LEAGUES = [
   COASTAL_LEAGUE,
-  PRAIRIE_BASEBALL,
+  LOWLANDS_BASEBALL,
   NORTHERN_ICE_LEAGUE,
   CAMPUS_CONFERENCE,
   SUNDAY_LEAGUE,
