@@ -111,7 +111,7 @@ export async function openBackup(
     const path = `${directory}/backup`;
     await fileSystem.moveFile(temporaryPath, path);
     const contents = await readBackupFile(services, path, task);
-    task.throwIfAborted();
+    task.assertNotAborted();
     return { ...contents, removeFiles };
   } catch (error) {
     await removeFiles();

@@ -66,7 +66,7 @@ export async function replaceFromBackup(
   await runWithNewImages(storage, imagePlan, task.createSubtask(0.2, 0.5), () =>
     repository.replaceJournal(fillJournal, fraction => {
       writeTask.onProgress(fraction);
-      writeTask.throwIfAborted();
+      writeTask.assertNotAborted();
     }),
   );
 

@@ -61,7 +61,7 @@ export async function writeBackup(
       task.createSubtask(0.4, 1),
     );
   }
-  task.throwIfAborted();
+  task.assertNotAborted();
   return {
     ...omissions,
     includesPhotos,

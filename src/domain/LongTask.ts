@@ -33,7 +33,7 @@ export class LongTask {
     return subtask;
   }
 
-  throwIfAborted(): void {
+  assertNotAborted(): void {
     if (this.signal.aborted) {
       throw new Error('The task was aborted by its signal');
     }
@@ -48,7 +48,7 @@ export class LongTask {
       if (this.hasTimeSliceExpired()) {
         await this.yieldToUi(index / items.length);
       }
-      this.throwIfAborted();
+      this.assertNotAborted();
       const result = processItem(items[index], index);
       if (result) {
         await result;
@@ -64,7 +64,7 @@ export class LongTask {
       if (this.hasTimeSliceExpired()) {
         await this.yieldToUi(step.value);
       }
-      this.throwIfAborted();
+      this.assertNotAborted();
       step = steps.next();
     }
     return step.value;
