@@ -11,6 +11,8 @@ describe('recognizeColumns', () => {
     ['Date,Home,Away,Result,Score', { ...TEAMS, score: 4 }],
     ['Date,Home,Away,Score (HT),Score (FT)', { ...TEAMS, score: 4 }],
     ['Date,Home,Away,Score (1st half)', TEAMS],
+    ['Date,Home,Away,Home runs', TEAMS],
+    ['Date,Home,Away,Home runs,Away runs', { ...TEAMS, homeScore: 3, awayScore: 4 }],
     ['Date,Home,Away,FTHG,FTAG,Result,HTHG,HS,AS', { ...TEAMS, homeScore: 3, awayScore: 4 }],
     [
       'Date,Home,Score,Score,Away',

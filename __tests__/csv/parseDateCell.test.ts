@@ -30,6 +30,7 @@ it.each([
   'vendredi 9 août 2019 20h45',
   '9 de agosto de 2019',
   '２０１９／８／９',
+  '9 Aug 2019 15.00',
   '43686',
   '43686.8125',
 ])('reads %s the same in either order', cell => {

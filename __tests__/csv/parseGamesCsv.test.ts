@@ -187,6 +187,21 @@ describe('rows', () => {
     expect(result.rejectedRows[0].cause).toContain(`The away score, “${score}”`);
   });
 
+  it.each([
+    ['Home team level', 'Galactic', '“Galactic” isn’t valid under “Home team level”.'],
+    ['Season start month', '13', '“13” isn’t valid under “Season start month”.'],
+    ['Venue latitude', '51.5', 'The venue needs both a latitude and a longitude, or neither.'],
+  ])('rejects a row whose only detail is the %s %s', (header, cell, cause) => {
+    const result = parseLines([`${HEADER},${header}`, `${ROW},${cell}`]);
+    expect(result.rejectedRows).toEqual([{ lineNumber: 2, cause }]);
+  });
+
+  it('reads a row with several cells that span lines', () => {
+    expect(parseLines([HEADER, '2020-03-07,"Dune\nTerns",Mules,,"One\ntwo"']).games).toMatchObject([
+      { homeTeamName: 'Dune Terns', notes: 'One\ntwo' },
+    ]);
+  });
+
   it('counts title lines, empty lines and the lines of a note in lineNumber', () => {
     const lines = [
       'sep=,',

@@ -14,7 +14,7 @@ describe('parseCombinedScore', () => {
   const parseCell = (cell, scoreOrder = 'homeFirst') =>
     summarizeValues(parseCombinedScore(cell, TEAM_NAMES, scoreOrder));
 
-  it.each(['2-1', '2:1', '2–1', '2\u00a0—\u00a01', '2 x 1', '２－１'])(
+  it.each(['2-1', '2:1', '2–1', '2\u00a0—\u00a01', '2 x 1', "'2-1", '="2-1"', '２－１'])(
     'reads %s home first',
     cell => {
       expect(parseCell(cell)).toEqual(['2-1', '-', '']);

@@ -35,5 +35,5 @@ const MAX_EXCERPT_LENGTH = 40;
 /** Returns the start of `text` on one line, for a message or a label. */
 export function getExcerpt(text: string): string {
   const excerpt = text.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
-  return text.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+  return text.length > MAX_EXCERPT_LENGTH ? `${excerpt.trimEnd()}…` : excerpt;
 }

@@ -7,7 +7,7 @@ export const COLUMNS = {
     label: 'Date',
     aliases: `game date, match date, date attended, date played, date of game, date of match,
       event date, fixture date, start date, local date, date time, date and time, date utc, datum,
-      fecha, data, dato, when, played, game day, kick off, day`,
+      schedule date, fecha, data, dato, when, played, game day, kick off, day`,
   },
   homeTeam: {
     label: 'Home team',
@@ -22,7 +22,7 @@ export const COLUMNS = {
       team away, team 2, team b, gast, gastteam, gastmannschaft, auswärts, visitante,
       equipo visitante, extérieur, ospite, trasferta, uit`,
   },
-  matchup: { label: 'Both teams', aliases: 'matchup, fixture, teams' },
+  matchup: { label: 'Both teams', aliases: 'matchup, fixture, teams, match, game' },
   score: {
     label: 'Score',
     aliases: `final score, full time score, ft score, score ft, score line, ft, full time, result,
@@ -31,13 +31,13 @@ export const COLUMNS = {
   homeScore: {
     label: 'Home score',
     aliases: `home team score, home goals, home goal, home team goals, home points, home pts,
-      home runs scored, score home, goals home, pts home, team 1 score, team a score, fthg, hg,
+      home runs, score home, goals home, pts home, team 1 score, team a score, fthg, hg,
       h goal, h score, heimtore, tore heim`,
   },
   awayScore: {
     label: 'Away score',
     aliases: `away team score, away goals, away goal, away team goals, away points, away pts,
-      away runs scored, score away, goals away, pts away, visitor score, visitors score,
+      away runs, score away, goals away, pts away, visitor score, visitors score,
       visiting score, visiting team score, visitor goals, visitor points, visitor pts, road score,
       team 2 score, team b score, ftag, ag, v goal, a score, v score, gasttore, tore gast`,
   },

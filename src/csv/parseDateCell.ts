@@ -34,6 +34,8 @@ const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
 /** Matches "T19:45:00.000Z", "7:05 PM ET", "15:00 +01:00", "20h45", "15.30 Uhr" and "3pm". */
 const TIME_PATTERN =
   /(?:^|[ t,])\d\d?(?:(?:[:h]\d\d)+(?:\.\d+)?(?: ?[ap]\.?m\b\.?)?|(?:\.\d\d)? ?(?:[ap]\.?m\b\.?|uhr))(?: ?(?:z|utc|uhr|(?!oct|set|mrt)[abcegmpw][a-z]{0,2}t)\b)?(?: ?[+-]\d\d(?::?\d\d)?)?/;
+/** "15.00" is a time only after a full year; elsewhere it can be part of a date. */
+const DOTTED_TIME_PATTERN = /(\D\d{4}),? \d\d?\.\d\d$/;
 const ORDINAL_PATTERN = /(\d)(?:st|nd|rd|th|er)\b/g;
 /** A question mark or tilde counts as a word, so an uncertain date matches no format. */
 const WORD_PATTERN = /\d+|[a-z]+|[?~]/g;
@@ -65,6 +67,7 @@ function parseSerialDate(text: string, maxYear: number): IsoDate | null {
 export function parseDateCell(cell: string, maxYear: number): DateCandidates {
   const text = normalizeName(normalizeDigits(cell))
     .replace(TIME_PATTERN, ' ')
+    .replace(DOTTED_TIME_PATTERN, '$1')
     .replace(ORDINAL_PATTERN, '$1');
   const words = DAY_RANGE_PATTERN.test(text) ? [] : (text.match(WORD_PATTERN) ?? []);
   const dateText = words.filter(word => !IGNORED_WORDS.has(word)).join(' ');

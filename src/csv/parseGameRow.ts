@@ -8,8 +8,8 @@ import { normalizeWhitespace } from '@/domain/text';
 
 import { cleanCell, getExcerpt, unescapeCell } from './cellText';
 import { COLUMNS, getMappedCell, type ColumnMapping, type CsvField } from './columns';
+import type { DetailsParser } from './createDetailsParser';
 import type { CsvGame, GameDetails, Rejection } from './CsvGame';
-import { parseGameDetails } from './parseGameDetails';
 import { parseMatchupCell } from './parseMatchupCell';
 import {
   parseCombinedScore,
@@ -100,6 +100,7 @@ export function parseGameRow(
   cells: readonly string[],
   date: IsoDate,
   { columnMapping, scoreOrder, isExport }: RowFormat,
+  parseDetails: DetailsParser,
 ): AcceptedRow | Rejection {
   const getRawCell: CellGetter = field => getMappedCell(cells, columnMapping, field);
   const getCell: CellGetter = field =>
@@ -112,7 +113,7 @@ export function parseGameRow(
       cause: `“${excerpt}” doesn’t name two teams, as “Home v Away” or “Away @ Home” does.`,
     };
   }
-  const details = parseGameDetails(getCell);
+  const details = parseDetails(getCell);
   if ('cause' in details) {
     return details;
   }

@@ -3,6 +3,7 @@ import type { IsoDate } from '@/domain/records';
 
 import { getExcerpt } from './cellText';
 import { listMissingFields, type ColumnMapping, type CsvField } from './columns';
+import { createDetailsParser, type DetailsParser } from './createDetailsParser';
 import type { CsvGame, RejectedRow, Rejection } from './CsvGame';
 import { assertByteCount } from './csvLimits';
 import { describeColumns, type CsvColumn } from './describeColumns';
@@ -65,18 +66,22 @@ function describeDateError({ text, dayFirst, monthFirst }: DateCell): string {
 function parseDataRow(
   { cells, dateCell, layoutError }: DataRow,
   format: FileFormat,
+  parseDetails: DetailsParser,
 ): AcceptedRow | Rejection {
   if (layoutError) {
     return { cause: layoutError };
   }
   const date = dateCell[format.dateOrder];
-  return date === null ? { cause: describeDateError(dateCell) } : parseGameRow(cells, date, format);
+  return date === null
+    ? { cause: describeDateError(dateCell) }
+    : parseGameRow(cells, date, format, parseDetails);
 }
 
 function* parseDataRows(rows: DataRow[], format: FileFormat): Generator<number, ParsedRows> {
+  const parseDetails = createDetailsParser();
   const parsedRows: ParsedRows = { games: [], rejectedRows: [], unreadScoreCount: 0 };
   for (const [index, row] of rows.entries()) {
-    const result = parseDataRow(row, format);
+    const result = parseDataRow(row, format, parseDetails);
     if ('cause' in result) {
       parsedRows.rejectedRows.push({ lineNumber: row.lineNumber, cause: result.cause });
     } else {

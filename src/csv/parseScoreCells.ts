@@ -20,6 +20,8 @@ const PENALTIES = String.raw`(?:p|pens?|penalties|pks?|pso|so|shoot-?out|i\. ?e)
 
 /** Captures the text before the first pair of numbers, the two numbers and the text after them. */
 const SCORE_PATTERN = new RegExp(String.raw`^(|.*?[ ,:(])${SCORE_PAIR}(.*)$`);
+/** `'2-1` and `="2-1"` stop a spreadsheet from turning a score into a date. */
+const TEXT_MARKER_PATTERN = /^'(.*)$|^="(.*)"$/;
 const MAX_SCORE_CELL_LENGTH = 200;
 /** "(4) 1–1 (3)", as results sites write a shoot-out. */
 const ENCLOSING_SHOOTOUT_PATTERN = new RegExp(String.raw`^\((\d+)\) ?${SCORE_PAIR} ?\((\d+)\)$`);
@@ -106,10 +108,9 @@ export function parseCombinedScore(
   scoreOrder: ScoreOrder,
 ): ScoreValues {
   const unscoredValues = createValues([], [], cell);
-  const text = normalizeWhitespace(normalizeDigits(cell)).replace(
-    ENCLOSING_SHOOTOUT_PATTERN,
-    '$2-$3 ($1-$4 pens)',
-  );
+  const text = normalizeWhitespace(normalizeDigits(cell))
+    .replace(TEXT_MARKER_PATTERN, '$1$2')
+    .replace(ENCLOSING_SHOOTOUT_PATTERN, '$2-$3 ($1-$4 pens)');
   const match = text.length <= MAX_SCORE_CELL_LENGTH && SCORE_PATTERN.exec(text);
   if (!match) {
     return unscoredValues;

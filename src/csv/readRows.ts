@@ -12,6 +12,8 @@ export interface CsvRow {
 
 /** Bounds the work between two yields. A spreadsheet cell holds at most 32,767 characters. */
 const MAX_ROW_LENGTH = 50_000;
+/** Each cell that spans lines costs one more parse of its row. */
+const MAX_MULTILINE_CELL_COUNT = 10;
 /** Some Windows programs write two carriage returns before each line feed. */
 const LINE_BREAK_PATTERN = /\r{0,2}\n|\r/g;
 const QUOTE_RUN_PATTERN = /"+/g;
@@ -46,7 +48,10 @@ function removeSpacesBeforeQuotes(rowText: string, delimiter: string): string {
 function readRow(text: string, startIndex: number, delimiter: string): Omit<CsvRow, 'lineNumber'> {
   const firstLineEnd = findLineEnd(text, startIndex);
   let endIndex: number | null = firstLineEnd;
-  while (endIndex !== null && endIndex - startIndex <= MAX_ROW_LENGTH) {
+  for (let cellCount = 0; cellCount <= MAX_MULTILINE_CELL_COUNT; cellCount += 1) {
+    if (endIndex === null || endIndex - startIndex > MAX_ROW_LENGTH) {
+      break;
+    }
     const rowText = removeSpacesBeforeQuotes(text.slice(startIndex, endIndex), delimiter);
     const { data, errors } = Papa.parse<string[]>(`${rowText}\n`, { delimiter, newline: '\n' });
     if (errors.length === 0) {

@@ -62,7 +62,8 @@ export function recognizeColumns(headers: readonly string[]): ColumnMapping {
   for (const [combinedField, homeField, awayField] of COMBINED_FIELDS) {
     if (homeField in mapping && awayField in mapping) {
       delete mapping[combinedField];
-    } else if (combinedField in mapping) {
+    } else if (combinedField in mapping || combinedField === 'score') {
+      // Without its counterpart, a name such as "Home runs" is not a score.
       delete mapping[homeField];
       delete mapping[awayField];
     }

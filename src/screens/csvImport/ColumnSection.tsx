@@ -13,7 +13,17 @@ interface ColumnSectionProps {
 }
 
 /** Listed even without a column. */
-const COMMON_FIELDS: CsvField[] = ['score', 'homeScore', 'awayScore', 'league', 'venue', 'notes'];
+const COMMON_FIELDS: CsvField[] = [
+  'date',
+  'homeTeam',
+  'awayTeam',
+  'score',
+  'homeScore',
+  'awayScore',
+  'league',
+  'venue',
+  'notes',
+];
 
 const FIELD_HINTS: Partial<Record<CsvField, string>> = {
   matchup: 'In one cell: “Home v Away”',
@@ -25,8 +35,7 @@ export function ColumnSection({ parsedCsv, onChange }: ColumnSectionProps): Reac
   const [isExpanded, setIsExpanded] = useState(false);
   const [editedField, setEditedField] = useState<CsvField | null>(null);
   const fields = CSV_FIELDS.filter(
-    field =>
-      isExpanded || field in columnMapping || [...missingFields, ...COMMON_FIELDS].includes(field),
+    field => isExpanded || field in columnMapping || COMMON_FIELDS.includes(field),
   );
   const options: Option<number | null>[] = [
     { value: null, label: 'No column' },

@@ -64,13 +64,6 @@ export function ReviewStep({ parsedFile, review, gameImport }: ReviewStepProps):
           onChange={dateOrder => review.changeOptions({ dateOrder })}
         />
       )}
-      {canContinue && 'score' in parsedCsv.columnMapping && (
-        <ScoreOrderSection
-          parsedCsv={parsedCsv}
-          onChange={scoreOrder => review.changeOptions({ scoreOrder })}
-        />
-      )}
-      {canContinue && <PreviewSection games={games} />}
       {parsedCsv.missingFields.length > 0 ? (
         <Notice
           title="Which column is which?"
@@ -79,6 +72,13 @@ export function ReviewStep({ parsedFile, review, gameImport }: ReviewStepProps):
       ) : (
         !isDateOrderAmbiguous && <ReviewNotices parsedCsv={parsedCsv} />
       )}
+      {canContinue && 'score' in parsedCsv.columnMapping && (
+        <ScoreOrderSection
+          parsedCsv={parsedCsv}
+          onChange={scoreOrder => review.changeOptions({ scoreOrder })}
+        />
+      )}
+      {canContinue && <PreviewSection games={games} />}
       <ColumnSection parsedCsv={parsedCsv} onChange={review.changeColumn} />
     </ScrollScreen>
   );

@@ -32,19 +32,28 @@ const DETAIL_PARSERS: [keyof GameDetails, (cell: string) => unknown, Joi.Schema]
   ['venueLongitude', parseDecimal, longitudeSchema],
 ];
 
-export function parseGameDetails(getCell: (field: CsvField) => string): GameDetails | Rejection {
-  const details: GameDetails = {};
-  for (const [field, parseCell, schema] of DETAIL_PARSERS) {
-    const cell = getCell(field);
-    if (cell !== '') {
-      const { value, error } = schema.validate(parseCell(cell));
-      if (error) {
+export type DetailsParser = (getCell: (field: CsvField) => string) => GameDetails | Rejection;
+
+/** Returns a parser for one file. These columns repeat few values, so it validates each value once. */
+export function createDetailsParser(): DetailsParser {
+  const results = new Map<string, Joi.ValidationResult>();
+  return getCell => {
+    const details: GameDetails = {};
+    for (const [field, parseCell, schema] of DETAIL_PARSERS) {
+      const cell = getCell(field);
+      if (cell === '') {
+        continue;
+      }
+      const key = `${field}:${cell}`;
+      const result = results.get(key) ?? schema.validate(parseCell(cell));
+      results.set(key, result);
+      if (result.error) {
         return { cause: `“${getExcerpt(cell)}” isn’t valid under “${COLUMNS[field].label}”.` };
       }
-      details[field] = value;
+      details[field] = result.value;
     }
-  }
-  return (details.venueLatitude === undefined) === (details.venueLongitude === undefined)
-    ? details
-    : { cause: 'The venue needs both a latitude and a longitude, or neither.' };
+    return (details.venueLatitude === undefined) === (details.venueLongitude === undefined)
+      ? details
+      : { cause: 'The venue needs both a latitude and a longitude, or neither.' };
+  };
 }
