@@ -48,7 +48,7 @@ export async function startMetro({
       stdio: ['ignore', isInteractive ? 'inherit' : 'ignore', 'inherit'],
       env: {
         ...process.env,
-        CI: String(!isInteractive),
+        CI: isInteractive ? undefined : '1',
         NODE_ENV: 'development',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',

@@ -21,15 +21,13 @@ const SCREEN_ROUTES: Record<string, Control[]> = {
   history: [['tab', 'History']],
   gallery: [['tab', 'Gallery']],
   stats: [['tab', 'Stats']],
-  map: [
-    ['tab', 'Settings'],
-    ['button', 'Favourites'],
-    ['radio', 'Venues'],
-    ['button', 'Venue map'],
+  'season-review': [
+    ['tab', 'Stats'],
+    ['button', 'in review'],
   ],
-  backup: [
-    ['tab', 'Settings'],
-    ['button', 'Back up'],
+  map: [
+    ['tab', 'Stats'],
+    ['button', 'Venue map'],
   ],
 };
 

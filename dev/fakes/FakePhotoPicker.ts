@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type {
-  PhotoPicker,
-  PhotoPickResult,
-  PhotoSource,
-  PickedImage,
-} from '@/platform/PhotoPicker';
+import type { PhotoPicker, PhotoPickResult, PickedImage } from '@/platform/PhotoPicker';
 
 /** Returns an image with a unique URI, which `FakeImageEncoder` accepts. */
 export function createPickedImage(takenAt: string | null = null): PickedImage {
@@ -14,7 +9,6 @@ export function createPickedImage(takenAt: string | null = null): PickedImage {
 
 /** Returns the queued results in order, then reports that the user cancelled. */
 export class FakePhotoPicker implements PhotoPicker {
-  readonly requests: { source: PhotoSource; allowMultiple: boolean }[] = [];
   private readonly results: PhotoPickResult[] = [];
 
   enqueueResult(result: PhotoPickResult): void {
@@ -28,11 +22,7 @@ export class FakePhotoPicker implements PhotoPicker {
     return images;
   }
 
-  async pickPhotos(
-    source: PhotoSource,
-    options: { allowMultiple: boolean },
-  ): Promise<PhotoPickResult> {
-    this.requests.push({ source, ...options });
+  async pickPhotos(): Promise<PhotoPickResult> {
     return this.results.shift() ?? { status: 'cancelled' };
   }
 }
