@@ -6,6 +6,11 @@ const emulatorLifecycle = {
   globalTeardown: '<rootDir>/__tests__/support/emulators/globalTeardown.js',
 };
 
+const setupFilesAfterEnv = [
+  ...baseConfig.setupFilesAfterEnv,
+  '<rootDir>/__tests__/support/emulators/disableKeepAlive.js',
+];
+
 /** The Jest projects whose tests use the Firebase emulators. */
 module.exports = [
   {
@@ -14,7 +19,7 @@ module.exports = [
     testMatch: ['<rootDir>/__tests__/{rules,functions,sync,api}/**/*.test.ts'],
     moduleNameMapper: baseConfig.moduleNameMapper,
     modulePathIgnorePatterns: baseConfig.modulePathIgnorePatterns,
-    setupFilesAfterEnv: baseConfig.setupFilesAfterEnv,
+    setupFilesAfterEnv,
   },
   {
     ...baseConfig,
@@ -25,6 +30,7 @@ module.exports = [
       '<rootDir>/__tests__/**/*.emulator.test.tsx',
     ],
     resolver: '<rootDir>/__tests__/support/emulators/resolver.js',
+    setupFilesAfterEnv,
     testEnvironment: '<rootDir>/__tests__/support/emulators/NodeFetchEnvironment.js',
   },
 ];

@@ -131,14 +131,21 @@ describe.each(['replace', 'merge'])('%s', mode => {
     expect(phone.journal.activeGames[0].collectionId).not.toBe(collectionId);
   });
 
-  it('moves the journal to another account, and adds nothing the second time', async () => {
+  it('moves private and shared collections to another account, and adds nothing the second time', async () => {
+    await phone.logGame({ notes: 'Friendly', date: '2026-01-01' });
+    await phone.shareCollection(collectionId, await startDevice(), 'viewer');
+    const fullBackupPath = await phone.exportBackup();
     const otherPhone = await startDevice(undefined, CLOUD_OPTIONS);
 
-    await otherPhone.restoreBackup(backupPath, mode);
-    await otherPhone.waitUntilSynced();
-    await otherPhone.restoreBackup(backupPath, mode);
+    for (let restoreCount = 0; restoreCount < 2; restoreCount += 1) {
+      await otherPhone.restoreBackup(fullBackupPath, mode);
+      await otherPhone.waitUntilSynced();
+    }
 
-    await expectRestoredGame(otherPhone, await startDevice(otherPhone.accountName, CLOUD_OPTIONS));
+    const otherTablet = await startDevice(otherPhone.accountName, CLOUD_OPTIONS);
+    expect(otherTablet.listCollectionNames()).toEqual(['Cup', 'My games']);
+    expect(otherTablet.listGames()).toEqual(['Cup: Final', 'My games: Friendly']);
+    expect(await otherTablet.readImages(otherTablet.journal.activeGames[0].id)).toEqual(images);
   });
 });
 

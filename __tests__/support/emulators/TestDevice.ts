@@ -15,6 +15,8 @@ import { buildEditDraft } from '../testStorage';
 import { closeTestClouds, createTestCloud } from './createTestCloud';
 
 const POLL_INTERVAL_MS = 10;
+/** Runs the clock faster than real time, so that a backoff does not hold up a test. */
+const CLOCK_STEP_MS = 40;
 const WAIT_TIMEOUT_MS = 60_000;
 const devices = [];
 
@@ -103,7 +105,7 @@ export class TestDevice {
   waitUntilSynced() {
     return waitUntil(
       () => expect(this.syncState).toMatchObject({ isCurrent: true, pendingCount: 0 }),
-      () => this.services.clock.advanceTime(POLL_INTERVAL_MS),
+      () => this.services.clock.advanceTime(CLOCK_STEP_MS),
     );
   }
 

@@ -30,7 +30,7 @@ export async function deleteRemoteAccount(
 ): Promise<void> {
   const { callFunction } = cloud.getConnection();
   await downloadOwnImages(storage, task);
-  task.throwIfAborted();
+  task.assertNotAborted();
   try {
     await callFunction('deleteAccount', { credential: null });
   } catch (error) {

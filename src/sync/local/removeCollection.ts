@@ -4,13 +4,15 @@ import { getGamePhotos } from '@/domain/photos';
 import type { Game } from '@/domain/records';
 import { getRole } from '@/domain/roles';
 import { isUnsent } from '@/domain/syncRecords';
+import { foldCollection } from '@/storage/foldCollection';
 import type { JournalTransaction } from '@/storage/JournalTransaction';
 
 import { runLocalTransaction, runRemovalTransaction, type LocalContext } from '../SyncContext';
 import { hasUnsentImage } from '../upload/uploadQueue';
 import { removeUnusedEmbeddedRecords } from './embeddedRecords';
+import { prepareRescueTarget, type RescueCause } from './prepareRescueTarget';
 import { removeGame } from './removeGame';
-import { rescueGames, type RescueCause, type UnsentGame } from './rescueGames';
+import { rescueGames, type UnsentGame } from './rescueGames';
 
 /** Bounds the disk space that copies take before their originals are removed. */
 const GAMES_PER_TRANSACTION = 50;
@@ -81,4 +83,25 @@ export async function removeCollection(context: LocalContext, collectionId: stri
       return games.flatMap(game => removeGame(transaction, game));
     });
   }
+}
+
+/**
+ * Gives a new id to a restored collection whose id is another account's. Its games keep their ids, so
+ * a later Merge recognizes them, unless it was shared: a participant could then meet each id twice.
+ */
+export async function reassignCollection(
+  context: LocalContext,
+  collectionId: string,
+): Promise<void> {
+  await runLocalTransaction(context, transaction => {
+    const source = transaction.findRecord('collection', collectionId);
+    if (source?.deletedAt === null && !source.isShared) {
+      foldCollection(
+        transaction,
+        source,
+        prepareRescueTarget(transaction, source, 'restoreRefused'),
+      );
+    }
+  });
+  await removeCollection(context, collectionId);
 }

@@ -5,25 +5,12 @@ import { copyGame } from '@/storage/copyGame';
 import type { JournalTransaction } from '@/storage/JournalTransaction';
 import type { PhotoFileStore } from '@/storage/PhotoFileStore';
 
-import { ensurePrivateCollection, ensureReplacementCollection } from './rescueCollections';
+import { prepareRescueTarget, type RescueCause } from './prepareRescueTarget';
 
 /** A game that the server lacks, or one of which it lacks `photos`. */
 export interface UnsentGame {
   game: Game;
   photos: readonly Photo[];
-}
-
-export type RescueCause = 'accessEnded' | 'gameDeleted' | 'restoreRefused';
-
-function formatNotice(cause: RescueCause, source: Collection, target: Collection): string {
-  switch (cause) {
-    case 'accessEnded':
-      return `You can no longer add to “${source.name}”. The games and photos you hadn’t synced are now in “${target.name}”.`;
-    case 'gameDeleted':
-      return `A game was deleted on another device before your photos synced. A copy with those photos is in “${target.name}”.`;
-    case 'restoreRefused':
-      return `“${source.name}” was deleted or belongs to another account. The games you restored are in your own collection “${target.name}”.`;
-  }
 }
 
 /** A repeated rescue finds its earlier copy, unless the user has deleted that since. */
@@ -52,14 +39,7 @@ export async function rescueGames(
     return;
   }
   const source = getRecord(transaction.journal.collections, keptGames[0].game.collectionId);
-  const target =
-    cause === 'restoreRefused'
-      ? ensureReplacementCollection(transaction, source)
-      : ensurePrivateCollection(transaction);
-  transaction.putRecord('syncNotice', {
-    id: `${cause}:${source.id}`,
-    message: formatNotice(cause, source, target),
-  });
+  const target = prepareRescueTarget(transaction, source, cause);
   for (const { game, photos } of keptGames) {
     const copyId = deriveCopyId(transaction, game, target);
     const isNewCopy = !transaction.findRecord('game', copyId);

@@ -5,7 +5,7 @@ import { isUnsent } from '@/domain/syncRecords';
 import type { JournalTransaction } from '@/storage/JournalTransaction';
 
 import { applyDocument } from '../local/applyDocument';
-import { removeCollection } from '../local/removeCollection';
+import { reassignCollection } from '../local/removeCollection';
 import { runLocalTransaction, type SyncContext } from '../SyncContext';
 import { markFailed, setUploadState } from './failedEntries';
 import { findSentEntry, type Upload } from './uploadQueue';
@@ -51,7 +51,7 @@ export async function settleRefusal(context: SyncContext, upload: Upload): Promi
   const { entry, parentId } = upload;
   if (entry.kind === 'collection' && isUnsent(entry)) {
     if ((await readCollection(context, parentId)) === 'denied') {
-      return removeCollection(context, parentId);
+      return reassignCollection(context, parentId);
     }
   } else if (entry.kind === 'game' || entry.kind === 'photo') {
     const collection = await readCollection(context, parentId);

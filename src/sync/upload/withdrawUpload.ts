@@ -15,8 +15,9 @@ import type { JournalTransaction } from '@/storage/JournalTransaction';
 import { PHOTO_VARIANTS } from '@/storage/PhotoFileStore';
 
 import { applyEmbeddedCatalog } from '../local/embeddedRecords';
+import type { RescueCause } from '../local/prepareRescueTarget';
 import { removeGame } from '../local/removeGame';
-import { rescueGames, type RescueCause, type UnsentGame } from '../local/rescueGames';
+import { rescueGames, type UnsentGame } from '../local/rescueGames';
 import { runRemovalTransaction, type SyncContext } from '../SyncContext';
 import { isMissingOnServer, readServerDocument } from './sendUploads';
 import { settleAccepted } from './settleAccepted';

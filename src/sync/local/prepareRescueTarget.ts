@@ -10,8 +10,21 @@ import type { JournalTransaction } from '@/storage/JournalTransaction';
 
 const RESCUE_COLLECTION_NAME = 'Kept games';
 
+export type RescueCause = 'accessEnded' | 'gameDeleted' | 'restoreRefused';
+
+function formatNotice(cause: RescueCause, source: Collection, target: Collection): string {
+  switch (cause) {
+    case 'accessEnded':
+      return `You can no longer add to “${source.name}”. The games and photos you hadn’t synced are now in “${target.name}”.`;
+    case 'gameDeleted':
+      return `A game was deleted on another device before your photos synced. A copy with those photos is in “${target.name}”.`;
+    case 'restoreRefused':
+      return `“${source.name}” was deleted or belongs to another account. The games you restored are in your own collection “${target.name}”.`;
+  }
+}
+
 /** Returns the default collection or, if that is shared, a private one for rescued games. */
-export function ensurePrivateCollection(transaction: JournalTransaction): Collection {
+function ensurePrivateCollection(transaction: JournalTransaction): Collection {
   const defaultCollection = ensureDefaultCollection(transaction);
   const { ownerUserId } = defaultCollection;
   const existingCollection = [
@@ -28,7 +41,7 @@ export function ensurePrivateCollection(transaction: JournalTransaction): Collec
 }
 
 /** Returns the user's collection that stands in for `source`. Its id is the same on every device. */
-export function ensureReplacementCollection(
+function ensureReplacementCollection(
   transaction: JournalTransaction,
   source: Collection,
 ): Collection {
@@ -45,4 +58,21 @@ export function ensureReplacementCollection(
   const collection = { ...createCollectionRecord(fields, time), id };
   transaction.saveRecord('collection', collection, { restoredAt: time });
   return collection;
+}
+
+/** Returns the collection that takes the unsent work of `source`, and stores a notice that names it. */
+export function prepareRescueTarget(
+  transaction: JournalTransaction,
+  source: Collection,
+  cause: RescueCause,
+): Collection {
+  const target =
+    cause === 'restoreRefused'
+      ? ensureReplacementCollection(transaction, source)
+      : ensurePrivateCollection(transaction);
+  transaction.putRecord('syncNotice', {
+    id: `${cause}:${source.id}`,
+    message: formatNotice(cause, source, target),
+  });
+  return target;
 }
