@@ -7,6 +7,9 @@ import {
   type InvitedRole,
 } from '@/domain/cloud/invitations';
 import { UserFacingError } from '@/domain/errors';
+import { getRecord } from '@/domain/journal';
+import type { Collection } from '@/domain/records';
+import { findShareableCollection } from '@/domain/sharing/findShareableCollection';
 import { SHARING_OFFLINE_MESSAGE } from '@/domain/sharing/sharingText';
 import { getSyncQueueEntryId, isUnsent } from '@/domain/syncRecords';
 
@@ -18,12 +21,17 @@ const SIGNED_OUT_MESSAGE = 'You’re signed out. Sign in from Settings, then try
 
 type ParticipantReference = CallableRequest<'removeParticipant'>;
 
+interface CreatedInvitation {
+  /** Can differ from the requested collection; see `findShareableCollection`. */
+  collection: Collection;
+  invitationId: string;
+  link: string;
+}
+
 /** The server makes each change to a role. It reaches the journal through sync, a moment later. */
 export interface SharingActions {
   /** Waits for the collection to upload first. */
-  createInvitation: (
-    request: CallableRequest<'createInvitation'>,
-  ) => Promise<{ invitationId: string; link: string }>;
+  createInvitation: (request: CallableRequest<'createInvitation'>) => Promise<CreatedInvitation>;
   getInvitation: (token: string) => Promise<InvitationPreview>;
   /** Resolves to the id of the collection. */
   acceptInvitation: (request: CallableRequest<'acceptInvitation'>) => Promise<string>;
@@ -61,22 +69,29 @@ export function createSharingActions(
     return requireAccount().getConnection().callFunction(name, request);
   };
 
-  async function waitForCollectionUpload(collectionId: string): Promise<void> {
+  async function waitForCollectionUpload(collectionId: string): Promise<Collection> {
+    const original = getRecord(repository.getJournal().collections, collectionId);
     const entryId = getSyncQueueEntryId('collection', collectionId);
     await waitForUploads(context, ({ id }) => id === entryId);
-    const entry = repository.getJournal().syncQueue.get(entryId);
+    const journal = repository.getJournal();
+    const entry = journal.syncQueue.get(entryId);
     if (entry?.errorMessage && isUnsent(entry)) {
       throw new UserFacingError(`This collection couldn’t sync. ${entry.errorMessage}`);
     }
+    // The server refuses a collection that was deleted meanwhile.
+    return findShareableCollection(journal, original) ?? original;
   }
 
   return {
     async createInvitation(request) {
       const { functionsUrl } = requireAccount();
       requireOnline();
-      await waitForCollectionUpload(request.collectionId);
-      const { invitationId, token } = await callFunction('createInvitation', request);
-      return { invitationId, link: createInvitationLink(functionsUrl, token) };
+      const collection = await waitForCollectionUpload(request.collectionId);
+      const { invitationId, token } = await callFunction('createInvitation', {
+        ...request,
+        collectionId: collection.id,
+      });
+      return { collection, invitationId, link: createInvitationLink(functionsUrl, token) };
     },
     getInvitation: token => callFunction('getInvitation', { token }),
     acceptInvitation: async request =>

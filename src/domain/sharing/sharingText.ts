@@ -1,8 +1,4 @@
-import {
-  INVITATION_VALIDITY_DAY_COUNT,
-  type InvitationPreview,
-  type InvitedRole,
-} from '../cloud/invitations';
+import { INVITATION_VALIDITY_DAY_COUNT, type InvitedRole } from '../cloud/invitations';
 import type { Role } from '../records';
 
 export const ROLE_LABELS: Record<Role, string> = {
@@ -20,7 +16,8 @@ export const SHARING_OFFLINE_MESSAGE = 'Sharing needs a connection. Try again wh
 
 /** Returns the text that the owner sends through the platform's share sheet. */
 export function formatInvitationMessage(
-  { ownerLabel, collectionName }: Pick<InvitationPreview, 'ownerLabel' | 'collectionName'>,
+  ownerLabel: string,
+  collectionName: string,
   link: string,
 ): string {
   return `${ownerLabel} invited you to “${collectionName}” on Bleacherbook. This link admits one person and lasts ${INVITATION_VALIDITY_DAY_COUNT} days:\n${link}`;

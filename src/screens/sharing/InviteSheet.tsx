@@ -6,21 +6,20 @@ import { DisplayLabelField } from '@/components/DisplayLabelField';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import type { InvitedRole } from '@/domain/cloud/invitations';
-import type { Collection } from '@/domain/records';
 import { useDisplayLabelForm } from '@/hooks/useDisplayLabelForm';
 
 import { RolePicker } from './RolePicker';
 import { useInvitationSender } from './useInvitationSender';
 
 interface InviteSheetProps {
-  collection: Collection;
+  collectionId: string;
   onClose: () => void;
 }
 
-export function InviteSheet({ collection, onClose }: InviteSheetProps): ReactElement {
+export function InviteSheet({ collectionId, onClose }: InviteSheetProps): ReactElement {
   const [role, setRole] = useState<InvitedRole>('viewer');
-  const { control, submitLabel } = useDisplayLabelForm(collection.id);
-  const { isRunning, failure, sendInvitation } = useInvitationSender(collection, onClose);
+  const { control, submitLabel } = useDisplayLabelForm(collectionId);
+  const { isRunning, failure, sendInvitation } = useInvitationSender(collectionId, onClose);
 
   return (
     <Sheet

@@ -1,3 +1,4 @@
+import Crown from 'lucide-react-native/icons/crown';
 import { useState, type ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
@@ -34,7 +35,8 @@ export function ParticipantSection({
         <ListRow
           title={ownerLabel ? `${ownerLabel} (you)` : 'You'}
           subtitle="Owner"
-          leading={<TeamAvatar name={ownerLabel || 'You'} />}
+          icon={Crown}
+          leading={ownerLabel ? <TeamAvatar name={ownerLabel} /> : undefined}
         />
         {invitees.map(invitee => (
           <ParticipantRow

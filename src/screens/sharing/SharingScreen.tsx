@@ -6,21 +6,24 @@ import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SignInPrompt } from '@/components/signIn/SignInPrompt';
+import { findShareableCollection } from '@/domain/sharing/findShareableCollection';
 import { SHARING_OFFLINE_MESSAGE } from '@/domain/sharing/sharingText';
 import { useAccount } from '@/hooks/useAccount';
+import { useJournal } from '@/hooks/useJournal';
 import { useSyncState } from '@/hooks/useSyncState';
 import type { StackScreenProps } from '@/navigation/routes';
 
 import { CollectionNote } from './CollectionNote';
 import { InviteSheet } from './InviteSheet';
 import { ParticipantSection } from './ParticipantSection';
-import { useOwnCollection } from './useOwnCollection';
 
 export function SharingScreen({ navigation, route }: StackScreenProps<'Sharing'>): ReactElement {
-  const collection = useOwnCollection(route.params.collectionId);
+  const journal = useJournal('collections', 'participants', 'profile');
   const { status } = useAccount();
   const isOnline = useSyncState(state => state.isOnline);
   const [isInviting, setIsInviting] = useState(false);
+  const [openedCollection] = useState(journal.collections.get(route.params.collectionId));
+  const collection = openedCollection && findShareableCollection(journal, openedCollection);
 
   if (!collection) {
     return (
@@ -60,7 +63,9 @@ export function SharingScreen({ navigation, route }: StackScreenProps<'Sharing'>
       )}
       <CollectionNote collection={collection} />
       <ParticipantSection collectionId={collection.id} isEditable={isOnline} />
-      {isInviting && <InviteSheet collection={collection} onClose={() => setIsInviting(false)} />}
+      {isInviting && (
+        <InviteSheet collectionId={collection.id} onClose={() => setIsInviting(false)} />
+      )}
     </ScrollScreen>
   );
 }

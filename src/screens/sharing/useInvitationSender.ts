@@ -1,5 +1,4 @@
 import type { InvitedRole } from '@/domain/cloud/invitations';
-import type { Collection } from '@/domain/records';
 import { formatInvitationMessage } from '@/domain/sharing/sharingText';
 import { useLongTask, type LongTaskState } from '@/hooks/useLongTask';
 import { useServices } from '@/hooks/useServices';
@@ -10,14 +9,10 @@ interface InvitationSender extends Pick<LongTaskState, 'isRunning' | 'failure'> 
 }
 
 /** Creates an invitation and shares its link. An invitation that is not sent is revoked. */
-export function useInvitationSender(
-  collection: Collection,
-  onFinish: () => void,
-): InvitationSender {
+export function useInvitationSender(collectionId: string, onFinish: () => void): InvitationSender {
   const { dialogs, shareSheet } = useServices();
   const { createInvitation, removeParticipant } = useStores().sharingActions;
   const { isRunning, failure, runTask } = useLongTask();
-  const { id: collectionId, name: collectionName } = collection;
 
   /** Android can report a completed share as cancelled, so the user says whether it was sent. */
   async function shareMessage(message: string): Promise<boolean> {
@@ -38,14 +33,15 @@ export function useInvitationSender(
 
   function sendInvitation(role: InvitedRole, displayLabel: string): Promise<void> {
     return runTask('Couldn’t send the invitation', async ({ signal }) => {
-      const { invitationId, link } = await createInvitation({ collectionId, role, displayLabel });
-      const message = formatInvitationMessage({ ownerLabel: displayLabel, collectionName }, link);
+      const request = { collectionId, role, displayLabel };
+      const { collection, invitationId, link } = await createInvitation(request);
+      const message = formatInvitationMessage(displayLabel, collection.name, link);
       let isSent = false;
       try {
         isSent = !signal.aborted && (await shareMessage(message));
       } finally {
         if (!isSent) {
-          await removeParticipant({ collectionId, documentId: invitationId });
+          await removeParticipant({ collectionId: collection.id, documentId: invitationId });
         }
       }
       if (!signal.aborted) {
