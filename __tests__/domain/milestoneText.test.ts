@@ -16,14 +16,12 @@ it.each([
 it.each([
   [
     5,
-    { win: 2, draw: 1, loss: 1 },
+    { winCount: 2, drawCount: 1, lossCount: 1, unscoredCount: 1 },
     '2 wins for Gulls, 1 win for Owls, 1 draw, 1 game with no score',
   ],
-  [2, { win: 0, draw: 0, loss: 2 }, '2 wins for Owls'],
-])('accounts for each of %i meetings', (meetingCount, resultCounts, detail) => {
-  expect(
-    describeMilestone(journal, game, { kind: 'headToHead', meetingCount, resultCounts }),
-  ).toEqual({
+  [2, { winCount: 0, drawCount: 0, lossCount: 2, unscoredCount: 0 }, '2 wins for Owls'],
+])('accounts for each of %i meetings', (meetingCount, record, detail) => {
+  expect(describeMilestone(journal, game, { kind: 'headToHead', meetingCount, record })).toEqual({
     title: `${meetingCount} meetings with you there`,
     detail,
   });

@@ -93,7 +93,11 @@ it('counts the record between two teams up to this game, with a shoot-out as a d
   ];
 
   expect(getMilestones(buildGame({ homeScore: 3, awayScore: 1 }), otherGames)).toEqual([
-    { kind: 'headToHead', meetingCount: 5, resultCounts: { win: 2, draw: 1, loss: 1 } },
+    {
+      kind: 'headToHead',
+      meetingCount: 5,
+      record: { winCount: 2, drawCount: 1, lossCount: 1, unscoredCount: 1 },
+    },
   ]);
 });
 

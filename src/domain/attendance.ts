@@ -13,3 +13,15 @@ export function isMarkedAttended(journal: AttendanceSource, game: Game): boolean
 export function isGameAttended(journal: AttendanceSource, game: Game, today: IsoDate): boolean {
   return game.date <= today && isMarkedAttended(journal, game);
 }
+
+/** Returns the games of `sortedGames` (newest first) for which `isGameAttended` holds. */
+export function filterAttendedGames(
+  journal: AttendanceSource,
+  sortedGames: readonly Game[],
+  today: IsoDate,
+): Game[] {
+  const startIndex = sortedGames.findIndex(game => isGameAttended(journal, game, today));
+  return startIndex === -1
+    ? []
+    : sortedGames.slice(startIndex).filter(game => isMarkedAttended(journal, game));
+}

@@ -1,4 +1,4 @@
-import { isGameAttended } from './attendance';
+import { filterAttendedGames } from './attendance';
 import { getYearGames } from './calendar/monthGames';
 import { getYear } from './calendar/months';
 import type { Catalog, Journal } from './journal';
@@ -44,7 +44,7 @@ export function filterGames(
   if (venueId) {
     games = games.filter(game => game.venueId === venueId);
   }
-  return isAttendedOnly ? games.filter(game => isGameAttended(journal, game, today)) : games;
+  return isAttendedOnly ? filterAttendedGames(journal, games, today) : games;
 }
 
 /** Returns `filter` without the ids of records that have left the journal since it was chosen. */

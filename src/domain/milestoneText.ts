@@ -10,15 +10,14 @@ interface MilestoneText {
 }
 
 function describeHeadToHead(
-  { meetingCount, resultCounts }: HeadToHeadMilestone,
+  { meetingCount, record }: HeadToHeadMilestone,
   { homeName, awayName }: TeamNames,
 ): MilestoneText {
-  const { win, draw, loss } = resultCounts;
-  const unscoredCount = meetingCount - win - draw - loss;
+  const { winCount, lossCount, drawCount, unscoredCount } = record;
   const parts = [
-    win > 0 && `${formatCount(win, 'win')} for ${homeName}`,
-    loss > 0 && `${formatCount(loss, 'win')} for ${awayName}`,
-    draw > 0 && formatCount(draw, 'draw'),
+    winCount > 0 && `${formatCount(winCount, 'win')} for ${homeName}`,
+    lossCount > 0 && `${formatCount(lossCount, 'win')} for ${awayName}`,
+    drawCount > 0 && formatCount(drawCount, 'draw'),
     unscoredCount > 0 && `${formatCount(unscoredCount, 'game')} with no score`,
   ];
   return {

@@ -1,7 +1,7 @@
 import { isGameAttended, isMarkedAttended } from './attendance';
+import { calculateTeamRecord, type TeamRecord } from './calculateTeamRecord';
 import type { Journal } from './journal';
 import type { Game, IsoDate } from './records';
-import { getTeamResult, type GameResult } from './results';
 import { findGameIndex } from './sortGames';
 
 type MilestoneSource = Pick<Journal, 'activeGames' | 'attendance' | 'profile'>;
@@ -11,7 +11,7 @@ export interface HeadToHeadMilestone {
   /** Includes unscored meetings. */
   meetingCount: number;
   /** Results for the game's home team, whichever side it was in each meeting. */
-  resultCounts: Record<GameResult, number>;
+  record: TeamRecord;
 }
 
 export type Milestone =
@@ -22,17 +22,6 @@ export type Milestone =
 
 function isMilestoneCount(gameCount: number): boolean {
   return gameCount === 1 || gameCount === 10 || gameCount === 50 || gameCount % 100 === 0;
-}
-
-function getHeadToHead(meetings: readonly Game[], teamId: string): HeadToHeadMilestone {
-  const resultCounts = { win: 0, draw: 0, loss: 0 };
-  for (const meeting of meetings) {
-    const result = getTeamResult(meeting, teamId);
-    if (result !== null) {
-      resultCounts[result]++;
-    }
-  }
-  return { kind: 'headToHead', meetingCount: meetings.length, resultCounts };
 }
 
 /**
@@ -83,7 +72,8 @@ export function findMilestones(journal: MilestoneSource, game: Game, today: IsoD
     milestones.push({ kind: 'firstTeam', teamId: awayTeamId });
   }
   if (meetings.length > 1) {
-    milestones.push(getHeadToHead(meetings, homeTeamId));
+    const record = calculateTeamRecord(meetings, homeTeamId);
+    milestones.push({ kind: 'headToHead', meetingCount: meetings.length, record });
   }
   return milestones;
 }

@@ -3,21 +3,25 @@ import type { Game, Team } from './records';
 
 export type GameResult = 'win' | 'loss' | 'draw';
 
-/** Returns null if `teamId` did not play or a score is missing. A shoot-out stays a draw. */
-export function getTeamResult(game: Game, teamId: string): GameResult | null {
-  const isHomeTeam = game.homeTeamId === teamId;
-  if (
-    game.homeScore === null ||
-    game.awayScore === null ||
-    !(isHomeTeam || game.awayTeamId === teamId)
-  ) {
+/** Returns the home or away side's result, or null if a score is missing. A shoot-out stays a draw. */
+export function getSideResult(
+  { homeScore, awayScore }: Game,
+  isHomeSide: boolean,
+): GameResult | null {
+  if (homeScore === null || awayScore === null) {
     return null;
   }
-  if (game.homeScore === game.awayScore) {
+  if (homeScore === awayScore) {
     return 'draw';
   }
-  const isHomeWin = game.homeScore > game.awayScore;
-  return isHomeWin === isHomeTeam ? 'win' : 'loss';
+  const isHomeWin = homeScore > awayScore;
+  return isHomeWin === isHomeSide ? 'win' : 'loss';
+}
+
+/** Returns null if `teamId` did not play or a score is missing. */
+export function getTeamResult(game: Game, teamId: string): GameResult | null {
+  const isHomeTeam = game.homeTeamId === teamId;
+  return isHomeTeam || game.awayTeamId === teamId ? getSideResult(game, isHomeTeam) : null;
 }
 
 /** Returns the favourite team that played in `game`; of two, the one that the user ranks first. */

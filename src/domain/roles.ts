@@ -1,5 +1,5 @@
 import type { Journal } from './journal';
-import type { Game, Participant, Profile, Role, SyncedPhoto } from './records';
+import type { Game, Profile, Role, SyncedPhoto } from './records';
 
 export type RoleSource = Pick<Journal, 'collections' | 'participants' | 'profile'>;
 

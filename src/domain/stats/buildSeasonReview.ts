@@ -6,9 +6,9 @@ import { getRecord, type Catalog, type Journal } from '../journal';
 import type { Game, IsoDate, Photo, Team, Venue } from '../records';
 import { compareGamesNewestFirst } from '../sortGames';
 import type { StatsScope } from './calculateStats';
-import { countTeamGames, rankRecords } from './rankings';
+import { groupGames } from './groupGames';
+import { listTopRecords } from './rankRecords';
 import { selectReviewPhotos } from './selectReviewPhotos';
-import { groupGamesByTeamId } from './teamStats';
 
 const MAX_TEAM_COUNT = 3;
 
@@ -83,12 +83,12 @@ export function buildSeasonReview(
     return null;
   }
 
-  const gamesByTeamId = groupGamesByTeamId(games);
+  const gamesByTeamId = groupGames(games).team;
   const favoriteTeams = listFavorites(journal.teams).filter(team => gamesByTeamId.has(team.id));
   const featuredTeams =
     favoriteTeams.length > 0
       ? favoriteTeams.slice(0, MAX_TEAM_COUNT)
-      : rankRecords(journal.teams, countTeamGames(gamesByTeamId), 1).map(entry => entry.record);
+      : listTopRecords(journal.teams, gamesByTeamId, 1).map(entry => entry.record);
 
   return {
     season: scope.season,

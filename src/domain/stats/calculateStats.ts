@@ -1,20 +1,13 @@
 import { calculateLifetimePace } from '../calculateLifetimePace';
-import { getYearGames } from '../calendar/monthGames';
-import { getYear } from '../calendar/months';
-import { countGamesByRecordId } from '../catalog/catalogUsage';
 import { listFavorites } from '../catalog/favorites';
 import { filterGames, type FilterSource, type GameFilter } from '../filterGames';
 import { getRecord, type Catalog, type Journal } from '../journal';
 import type { CatalogKind, CatalogRecord, Game, IsoDate } from '../records';
-import { listSeasons } from '../seasons';
+import { getGameSeason } from '../seasons';
 import { countGamesPerMonth, type MonthlySeries } from './countGamesPerMonth';
-import { countTeamGames, rankRecords, type GameCounts, type RankingEntry } from './rankings';
-import {
-  calculateTeamStats,
-  groupGamesByTeamId,
-  type GamesByTeamId,
-  type TeamStats,
-} from './teamStats';
+import { groupGames, type GameGroups } from './groupGames';
+import { listTopRecords, type RankingEntry } from './rankRecords';
+import { calculateTeamStats, type TeamStats } from './teamStats';
 
 const TOP_ENTRY_COUNT = 5;
 const RECENT_SEASON_COUNT = 3;
@@ -23,7 +16,7 @@ const RECENT_SEASON_COUNT = 3;
 export type StatsScope = Pick<GameFilter, 'collectionId' | 'season'>;
 
 export interface Ranking {
-  gameCounts: GameCounts;
+  groups: GameGroups;
   topEntries: RankingEntry[];
 }
 
@@ -33,7 +26,6 @@ export interface Stats {
   countryCount: number;
   /** In the user's order, with the teams that have no game in the scope last. */
   favoriteTeamStats: TeamStats[];
-  gamesByTeamId: GamesByTeamId;
   rankings: Record<CatalogKind, Ranking>;
   /** Null if `gameCount` is 0. */
   monthlySeries: MonthlySeries | null;
@@ -42,26 +34,26 @@ export interface Stats {
   lifetimePace: { gamesPerYear: number | null } | null;
 }
 
-function createRanking(
-  records: ReadonlyMap<string, CatalogRecord>,
-  gameCounts: GameCounts,
-): Ranking {
-  return { gameCounts, topEntries: rankRecords(records, gameCounts, TOP_ENTRY_COUNT) };
+function createRanking(records: ReadonlyMap<string, CatalogRecord>, groups: GameGroups): Ranking {
+  return { groups, topEntries: listTopRecords(records, groups, TOP_ENTRY_COUNT) };
 }
 
-function countCountries(venues: Journal['venues'], venueIds: Iterable<string>): number {
-  const countries = new Set(Array.from(venueIds, venueId => getRecord(venues, venueId).country));
+function countCountries(venues: Journal['venues'], venueIds: readonly string[]): number {
+  const countries = new Set(venueIds.map(venueId => getRecord(venues, venueId).country));
   countries.delete(null);
   return countries.size;
 }
 
+/** Returns the first distinct seasons of `sortedGames` (newest first). */
 function listRecentSeasons(leagues: Journal['leagues'], sortedGames: readonly Game[]): string[] {
-  if (sortedGames.length === 0) {
-    return [];
+  const seasons = new Set<string>();
+  for (const game of sortedGames) {
+    seasons.add(getGameSeason(leagues, game));
+    if (seasons.size === RECENT_SEASON_COUNT) {
+      break;
+    }
   }
-  const lastYear = getYear(sortedGames[0].date);
-  const recentGames = getYearGames(sortedGames, lastYear - 1, lastYear);
-  return listSeasons(leagues, recentGames).slice(0, RECENT_SEASON_COUNT);
+  return [...seasons];
 }
 
 /** Returns every figure on the Stats screen, over the attended games in `scope`. */
@@ -74,21 +66,19 @@ export function calculateStats(
   const { birthday } = journal.profile;
   const attendedGames = filterGames(journal, { isAttendedOnly: true }, today);
   const games = filterGames({ ...journal, activeGames: attendedGames }, scope, today);
-  const gamesByTeamId = groupGamesByTeamId(games);
-  const venueGameCounts = countGamesByRecordId(games, 'venue');
+  const groups = groupGames(games);
 
   return {
     gameCount: games.length,
-    venueCount: venueGameCounts.size,
-    countryCount: countCountries(venues, venueGameCounts.keys()),
+    venueCount: groups.venue.size,
+    countryCount: countCountries(venues, [...groups.venue.keys()]),
     favoriteTeamStats: listFavorites(teams)
-      .map(team => calculateTeamStats(gamesByTeamId, team))
+      .map(team => calculateTeamStats(groups.team, team))
       .sort((left, right) => Number(left.gameCount === 0) - Number(right.gameCount === 0)),
-    gamesByTeamId,
     rankings: {
-      team: createRanking(teams, countTeamGames(gamesByTeamId)),
-      league: createRanking(leagues, countGamesByRecordId(games, 'league')),
-      venue: createRanking(venues, venueGameCounts),
+      team: createRanking(teams, groups.team),
+      league: createRanking(leagues, groups.league),
+      venue: createRanking(venues, groups.venue),
     },
     monthlySeries: countGamesPerMonth(games),
     recentSeasons: listRecentSeasons(leagues, games),

@@ -13,28 +13,34 @@ export interface MonthlySeries {
   gameCounts: number[];
 }
 
-function toMonthOrdinal(month: IsoMonth): number {
-  return getYear(month) * MONTHS_PER_YEAR + getMonthNumber(month);
-}
+/** Appended to a year, each sorts after every date of its month and before the next month. */
+const MONTH_END_SUFFIXES = Array.from(
+  { length: MONTHS_PER_YEAR },
+  (_, index) => `-${String(index + 1).padStart(2, '0')}-32`,
+);
 
 /** Covers the oldest to the newest of `sortedGames` (newest first). Returns null if it is empty. */
 export function countGamesPerMonth(sortedGames: readonly Game[]): MonthlySeries | null {
-  const oldestGame = sortedGames.at(-1);
-  if (!oldestGame) {
+  let gameIndex = sortedGames.length - 1;
+  if (gameIndex < 0) {
     return null;
   }
 
-  const firstMonth = getIsoMonth(oldestGame.date);
-  const firstOrdinal = toMonthOrdinal(firstMonth);
-  let month = getIsoMonth(sortedGames[0].date);
-  let monthIndex = toMonthOrdinal(month) - firstOrdinal;
-  const gameCounts = new Array<number>(monthIndex + 1).fill(0);
-  for (const { date } of sortedGames) {
-    if (date < month) {
-      month = getIsoMonth(date);
-      monthIndex = toMonthOrdinal(month) - firstOrdinal;
+  const firstMonth = getIsoMonth(sortedGames[gameIndex].date);
+  const gameCounts: number[] = [];
+  let year = getYear(firstMonth);
+  let monthIndex = getMonthNumber(firstMonth) - 1;
+  while (gameIndex >= 0) {
+    const monthEnd = year + MONTH_END_SUFFIXES[monthIndex];
+    const startIndex = gameIndex;
+    while (gameIndex >= 0 && sortedGames[gameIndex].date < monthEnd) {
+      gameIndex--;
     }
-    gameCounts[monthIndex]++;
+    gameCounts.push(startIndex - gameIndex);
+    monthIndex = (monthIndex + 1) % MONTHS_PER_YEAR;
+    if (monthIndex === 0) {
+      year++;
+    }
   }
   return { firstMonth, gameCounts };
 }

@@ -1,10 +1,9 @@
-import { calculateTeamRecord, type TeamRecord } from '../calculateTeamRecord';
-import type { Game, Team } from '../records';
-import { getTeamResult, type GameResult } from '../results';
+import { addResult, createTeamRecord, type TeamRecord } from '../calculateTeamRecord';
+import type { Team } from '../records';
+import { getSideResult, type GameResult } from '../results';
+import type { GameGroups } from './groupGames';
 
 const RECENT_RESULT_COUNT = 5;
-
-export type GamesByTeamId = ReadonlyMap<string, readonly Game[]>;
 
 export interface TeamStats {
   team: Team;
@@ -17,38 +16,6 @@ export interface TeamStats {
   longestWinStreak: number;
 }
 
-/** Lists each game under both of its teams, in the order of `games`. */
-export function groupGamesByTeamId(games: readonly Game[]): GamesByTeamId {
-  const gamesByTeamId = new Map<string, Game[]>();
-
-  function addGame(teamId: string, game: Game): void {
-    const teamGames = gamesByTeamId.get(teamId);
-    if (teamGames) {
-      teamGames.push(game);
-    } else {
-      gamesByTeamId.set(teamId, [game]);
-    }
-  }
-
-  for (const game of games) {
-    addGame(game.homeTeamId, game);
-    addGame(game.awayTeamId, game);
-  }
-  return gamesByTeamId;
-}
-
-function calculateLongestWinStreak(results: readonly GameResult[]): number {
-  let longestStreak = 0;
-  let streak = 0;
-  for (const result of results) {
-    streak = result === 'win' ? streak + 1 : 0;
-    if (streak > longestStreak) {
-      longestStreak = streak;
-    }
-  }
-  return longestStreak;
-}
-
 function addRecords(left: TeamRecord, right: TeamRecord): TeamRecord {
   return {
     winCount: left.winCount + right.winCount,
@@ -59,28 +26,37 @@ function addRecords(left: TeamRecord, right: TeamRecord): TeamRecord {
 }
 
 /** Each list of `gamesByTeamId` is ordered newest first. */
-export function calculateTeamStats(gamesByTeamId: GamesByTeamId, team: Team): TeamStats {
-  const games = gamesByTeamId.get(team.id) ?? [];
-  const homeGames: Game[] = [];
-  const awayGames: Game[] = [];
-  const results: GameResult[] = [];
+export function calculateTeamStats(gamesByTeamId: GameGroups, team: Team): TeamStats {
+  const teamId = team.id;
+  const games = gamesByTeamId.get(teamId) ?? [];
+  const homeRecord = createTeamRecord();
+  const awayRecord = createTeamRecord();
+  const recentResults: GameResult[] = [];
+  let winStreak = 0;
+  let longestWinStreak = 0;
   for (const game of games) {
-    (game.homeTeamId === team.id ? homeGames : awayGames).push(game);
-    const result = getTeamResult(game, team.id);
-    if (result !== null) {
-      results.push(result);
+    const isHomeSide = game.homeTeamId === teamId;
+    const result = getSideResult(game, isHomeSide);
+    addResult(isHomeSide ? homeRecord : awayRecord, result);
+    if (result === null) {
+      continue;
+    }
+    winStreak = result === 'win' ? winStreak + 1 : 0;
+    if (winStreak > longestWinStreak) {
+      longestWinStreak = winStreak;
+    }
+    if (recentResults.length < RECENT_RESULT_COUNT) {
+      recentResults.unshift(result);
     }
   }
 
-  const homeRecord = calculateTeamRecord(homeGames, team.id);
-  const awayRecord = calculateTeamRecord(awayGames, team.id);
   return {
     team,
     gameCount: games.length,
     record: addRecords(homeRecord, awayRecord),
     homeRecord,
     awayRecord,
-    recentResults: results.slice(0, RECENT_RESULT_COUNT).reverse(),
-    longestWinStreak: calculateLongestWinStreak(results),
+    recentResults,
+    longestWinStreak,
   };
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ListRow';
 import { TeamAvatar } from '@/components/TeamAvatar';
 import { getQualifier } from '@/domain/catalog/catalogText';
-import type { RankingEntry } from '@/domain/stats/rankings';
+import type { RankingEntry } from '@/domain/stats/rankRecords';
 import { formatCount } from '@/domain/text';
 import { colors, radius, spacing } from '@/theme';
 

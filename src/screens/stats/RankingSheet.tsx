@@ -5,36 +5,37 @@ import { TeamAvatar } from '@/components/TeamAvatar';
 import { describeCatalogRecord } from '@/domain/catalog/catalogText';
 import { getCatalogRecords } from '@/domain/catalogRecords';
 import type { CatalogKind } from '@/domain/records';
-import { rankRecords, type GameCounts } from '@/domain/stats/rankings';
+import type { GameGroups } from '@/domain/stats/groupGames';
+import { rankRecords } from '@/domain/stats/rankRecords';
 import { useJournal } from '@/hooks/useJournal';
 
 interface RankingSheetProps {
   title: string;
   kind: CatalogKind;
-  gameCounts: GameCounts;
+  groups: GameGroups;
   /** Called after `onClose`. */
   onSelect: (recordId: string) => void;
   onClose: () => void;
 }
 
-/** Lists every record of `gameCounts`, by descending count. */
+/** Lists every record of `groups`, by descending count. */
 export function RankingSheet({
   title,
   kind,
-  gameCounts,
+  groups,
   onSelect,
   onClose,
 }: RankingSheetProps): ReactElement {
   const records = getCatalogRecords(useJournal('teams', 'leagues', 'venues'), kind);
   const options = useMemo(
     () =>
-      rankRecords(records, gameCounts).map(({ record, gameCount }) => ({
+      rankRecords(records, groups).map(({ record, gameCount }) => ({
         value: record.id,
         label: record.name,
         description: describeCatalogRecord(record, gameCount),
         isFavorite: record.isFavorite,
       })),
-    [gameCounts, records],
+    [groups, records],
   );
 
   return (

@@ -22,11 +22,11 @@ export function RecordSection({ stats, onOpenHistory }: RecordSectionProps): Rea
   const { teams } = useJournal('teams');
   const [selectedTeamId, setSelectedTeamId] = useState<string | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { favoriteTeamStats, gamesByTeamId, rankings } = stats;
+  const { favoriteTeamStats, rankings } = stats;
   const selectedTeam = selectedTeamId === null ? undefined : teams.get(selectedTeamId);
   const items = selectedTeam
     ? [
-        calculateTeamStats(gamesByTeamId, selectedTeam),
+        calculateTeamStats(rankings.team.groups, selectedTeam),
         ...favoriteTeamStats.filter(({ team }) => team.id !== selectedTeamId),
       ]
     : favoriteTeamStats;
@@ -49,7 +49,7 @@ export function RecordSection({ stats, onOpenHistory }: RecordSectionProps): Rea
         <RankingSheet
           title="See a team’s record"
           kind="team"
-          gameCounts={rankings.team.gameCounts}
+          groups={rankings.team.groups}
           onSelect={setSelectedTeamId}
           onClose={() => setIsSheetOpen(false)}
         />
