@@ -47,7 +47,7 @@ it('loads the profile', () => {
 });
 
 it('loads the draft', async () => {
-  expect(await storage.drafts.readDraft()).toMatchObject(VALUES.gameDraft);
+  expect(await storage.drafts.readDrafts()).toMatchObject(VALUES.gameDrafts);
 });
 
 it('lists the deleted game as recoverable', () => {

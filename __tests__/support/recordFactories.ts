@@ -83,6 +83,7 @@ export function buildParticipant(collectionId, userId, role) {
 export function buildDraft(values = {}) {
   const initialValues = createEmptyFormValues('2026-06-15');
   return {
+    id: createRandomId(),
     gameId: createRandomId(),
     isNewGame: true,
     initialValues,

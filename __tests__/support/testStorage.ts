@@ -1,4 +1,5 @@
 import { toFormValues } from '@/domain/gameForm';
+import { createRandomId } from '@/domain/ids';
 import { createJournalStorage } from '@/storage/JournalStorage';
 
 import { createPickedImage } from '../../dev/fakes/FakePhotoPicker';
@@ -32,5 +33,6 @@ export async function seedStorage(services, { profile = {}, ...records } = {}) {
 export function buildEditDraft(storage, gameId, changes = {}) {
   const journal = storage.repository.getJournal();
   const initialValues = toFormValues(journal, journal.games.get(gameId));
-  return { gameId, isNewGame: false, initialValues, values: { ...initialValues, ...changes } };
+  const values = { ...initialValues, ...changes };
+  return { id: createRandomId(), gameId, isNewGame: false, initialValues, values };
 }

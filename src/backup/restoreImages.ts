@@ -33,16 +33,14 @@ export async function planImages(
   return plan;
 }
 
-/** Removes the files of `photos`, except those of `keptPhotos` and of the editor's draft. */
+/** Removes the files of `photos`, except those of `keptPhotos` and of the editor's drafts. */
 export async function removeImages(
   { drafts, photoFiles }: JournalStorage,
   photos: readonly Photo[],
   keptPhotos: readonly Photo[],
 ): Promise<void> {
-  const draft = await drafts.readDraft();
-  const keptUris = new Set(
-    [...keptPhotos, ...(draft?.values.photos ?? [])].map(photo => photo.localUri),
-  );
+  const draftPhotos = await drafts.readDraftPhotos();
+  const keptUris = new Set([...keptPhotos, ...draftPhotos].map(photo => photo.localUri));
   await photoFiles.removeFiles(photos.filter(photo => !keptUris.has(photo.localUri)));
 }
 

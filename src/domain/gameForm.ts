@@ -30,6 +30,8 @@ export interface GameFormValues {
 }
 
 export interface GameDraft {
+  /** Differs between two editors that are open on the same game. */
+  id: string;
   /** Assigned when the editor opens, so saving a draft twice writes one game. */
   gameId: string;
   isNewGame: boolean;

@@ -5,15 +5,14 @@ import { useStores } from '@/hooks/useStores';
 
 import type { StackParamList } from './routes';
 
-/** Reopens the Game Editor if the app ended while it had a draft. */
+/** Reopens each Game Editor that had a draft when the app ended. */
 export function useDraftRecovery(): void {
   const { draftActions } = useStores();
   const navigation = useNavigation();
 
   useEffect(() => {
-    async function recoverDraft(): Promise<void> {
-      const draft = await draftActions.readDraft();
-      if (draft) {
+    async function recoverDrafts(): Promise<void> {
+      for (const draft of await draftActions.readDrafts()) {
         const params: StackParamList['GameEditor'] = {
           gameId: draft.isNewGame ? undefined : draft.gameId,
           recoveredDraft: draft,
@@ -21,7 +20,7 @@ export function useDraftRecovery(): void {
         navigation.dispatch(StackActions.push('GameEditor', params));
       }
     }
-    // An unreadable draft stays in storage for the next launch.
-    recoverDraft().catch(console.warn);
+    // Unreadable drafts stay in storage for the next launch.
+    recoverDrafts().catch(console.warn);
   }, [draftActions, navigation]);
 }

@@ -1,10 +1,13 @@
-import type { GameDraft } from '@/domain/gameForm';
+import type { DraftPhoto, GameDraft } from '@/domain/gameForm';
 import type { KeyValueStorage } from '@/platform/KeyValueStorage';
 
 import { SerialQueue } from './SerialQueue';
-import { DRAFT_KEY } from './storageKeys';
+import { DRAFTS_KEY } from './storageKeys';
 
-/** Stores the Game Editor's unsaved values, so that they outlive the process. */
+/**
+ * Stores the unsaved values of each open Game Editor, so that they outlive the process. A
+ * notification can open a game, and so a second editor, above the first.
+ */
 export class DraftRepository {
   private readonly storage: KeyValueStorage;
   private readonly queue = new SerialQueue();
@@ -13,17 +16,36 @@ export class DraftRepository {
     this.storage = storage;
   }
 
-  async readDraft(): Promise<GameDraft | null> {
-    const { [DRAFT_KEY]: json } = await this.queue.runTask(() => this.storage.getMany([DRAFT_KEY]));
-    return json ? JSON.parse(json) : null;
+  /** The most recently written draft is last. */
+  readDrafts(): Promise<GameDraft[]> {
+    return this.queue.runTask(() => this.parseStoredDrafts());
+  }
+
+  async readDraftPhotos(): Promise<DraftPhoto[]> {
+    return (await this.readDrafts()).flatMap(draft => draft.values.photos);
   }
 
   writeDraft(draft: GameDraft): Promise<void> {
-    const json = JSON.stringify(draft);
-    return this.queue.runTask(() => this.storage.setMany({ [DRAFT_KEY]: json }));
+    return this.updateDrafts(drafts => [...drafts.filter(({ id }) => id !== draft.id), draft]);
   }
 
-  removeDraft(): Promise<void> {
-    return this.queue.runTask(() => this.storage.removeMany([DRAFT_KEY]));
+  removeDraft(draftId: string): Promise<void> {
+    return this.updateDrafts(drafts => drafts.filter(({ id }) => id !== draftId));
+  }
+
+  removeAllDrafts(): Promise<void> {
+    return this.updateDrafts(() => []);
+  }
+
+  private async parseStoredDrafts(): Promise<GameDraft[]> {
+    const { [DRAFTS_KEY]: json } = await this.storage.getMany([DRAFTS_KEY]);
+    return json ? JSON.parse(json) : [];
+  }
+
+  private updateDrafts(getNextDrafts: (drafts: GameDraft[]) => GameDraft[]): Promise<void> {
+    return this.queue.runTask(async () => {
+      const drafts = getNextDrafts(await this.parseStoredDrafts());
+      await this.storage.setMany({ [DRAFTS_KEY]: JSON.stringify(drafts) });
+    });
   }
 }

@@ -11,15 +11,12 @@ export async function removeUnreferencedData({
   drafts,
   photoFiles,
 }: JournalStorage): Promise<void> {
-  // The draft is read first: a save stores its photo records before it removes the draft.
-  const draft = await drafts.readDraft();
+  // Drafts are read first: a save stores its photo records before it removes its draft.
+  const draftPhotos = await drafts.readDraftPhotos();
   const journal = repository.getJournal();
   if (journal.games.size === 0) {
     return;
   }
-  await photoFiles.removeUnreferencedFiles([
-    ...listAllPhotos(journal),
-    ...(draft?.values.photos ?? []),
-  ]);
+  await photoFiles.removeUnreferencedFiles([...listAllPhotos(journal), ...draftPhotos]);
   await repository.removeStaleGenerations();
 }

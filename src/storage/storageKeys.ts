@@ -6,7 +6,7 @@ export const SCHEMA_VERSION = 1;
 export const SCHEMA_VERSION_KEY = 'schemaVersion';
 /** Points to the generation of keys that holds the journal. Absent until the first Replace. */
 export const GENERATION_KEY = 'generation';
-export const DRAFT_KEY = 'gameDraft';
+export const DRAFTS_KEY = 'gameDrafts';
 
 /**
  * Stands for a removed record. `setMany` and `removeMany` are not atomic together, so a removal is

@@ -6,9 +6,9 @@ import { importImages, type ImportOptions } from '@/storage/importImages';
 import type { StoreContext } from './StoreContext';
 
 export interface DraftActions {
-  readDraft: () => Promise<GameDraft | null>;
+  readDrafts: () => Promise<GameDraft[]>;
   writeDraft: (draft: GameDraft) => Promise<void>;
-  removeDraft: () => Promise<void>;
+  removeDraft: (draftId: string) => Promise<void>;
   importImages: (images: readonly PickedImage[], options: ImportOptions) => Promise<void>;
   getThumbnailUri: (photo: DraftPhoto) => string;
   /** Removes the files of those `photos` that have no record in the game. */
@@ -18,9 +18,9 @@ export interface DraftActions {
 export function createDraftActions({ storage }: StoreContext): DraftActions {
   const { drafts, photoFiles, repository } = storage;
   return {
-    readDraft: () => drafts.readDraft(),
+    readDrafts: () => drafts.readDrafts(),
     writeDraft: draft => drafts.writeDraft(draft),
-    removeDraft: () => drafts.removeDraft(),
+    removeDraft: draftId => drafts.removeDraft(draftId),
     importImages: (images, options) => importImages(photoFiles, images, options),
     getThumbnailUri: photo => photoFiles.getUri(photo, 'thumbnail'),
     removeUnsavedFiles(gameId, photos) {

@@ -23,8 +23,8 @@ import {
 import { findDialog, pressDialogButton } from '../../support/systemDialogs';
 import { buildEditDraft, openStorage, seedStorage } from '../../support/testStorage';
 
-async function readDraft(services) {
-  return (await openStorage(services)).drafts.readDraft();
+async function readDrafts(services) {
+  return (await openStorage(services)).drafts.readDrafts();
 }
 
 /** Imports three photos and blocks at the second. Returns a function that resumes the import. */
@@ -131,7 +131,7 @@ describe('leaving', () => {
     await pressBack();
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
-    expect(await readDraft(services)).toBeNull();
+    expect(await readDrafts(services)).toEqual([]);
     await waitFor(() => expect(services.fileSystem.listDocumentFiles()).toEqual([]));
   });
 
@@ -148,7 +148,7 @@ describe('leaving', () => {
 
     expect(await screen.findByRole('button', { name: 'Open photo 1 of 2' })).toBeOnTheScreen();
     expect(services.fileSystem.listDocumentFiles()).toEqual(savedFiles);
-    expect(await readDraft(services)).toBeNull();
+    expect(await readDrafts(services)).toEqual([]);
   });
 });
 
@@ -165,7 +165,22 @@ describe('the next launch', () => {
 
     expect(screen.getByRole('button', { name: 'Open photo 1 of 1' })).toBeOnTheScreen();
     expect(services.fileSystem.listDocumentFiles()).toHaveLength(2);
-    expect(await readDraft(services)).toBeNull();
+    expect(await readDrafts(services)).toEqual([]);
+  });
+
+  it('returns to both drafts when a notification led to a second editor', async () => {
+    const game = buildGame();
+    const { services, relaunch } = await renderNewGameEditor({ notes: 'First.' }, { game: [game] });
+    await act(async () => services.localNotifications.tapNotification({ gameId: game.id }));
+    await pressButton('Edit game');
+    await fillGameForm({ notes: 'Second.' });
+
+    await relaunch();
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Second.');
+    await pressBack();
+    await pressDialogButton('Discard');
+
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('First.');
   });
 
   it('asks before discarding a recovered draft', async () => {

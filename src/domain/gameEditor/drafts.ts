@@ -24,19 +24,20 @@ export function createDraft(
   today: IsoDate,
 ): GameDraft | null {
   const { gameId, date = today, collectionId } = request;
+  const id = createRandomId();
   if (gameId === undefined) {
     const values = {
       ...createEmptyFormValues(date),
       collectionId: collectionId && canEditGames(journal, collectionId) ? collectionId : null,
     };
-    return { gameId: createRandomId(), isNewGame: true, initialValues: values, values };
+    return { id, gameId: createRandomId(), isNewGame: true, initialValues: values, values };
   }
   const game = journal.games.get(gameId);
   if (!game || !canEditGame(journal, gameId)) {
     return null;
   }
   const values = toFormValues(journal, game);
-  return { gameId, isNewGame: false, initialValues: values, values };
+  return { id, gameId, isNewGame: false, initialValues: values, values };
 }
 
 export function hasDraftChanges({ initialValues, values }: GameDraft): boolean {

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { hasDraftChanges } from '@/domain/gameEditor/drafts';
@@ -31,17 +30,14 @@ export function useStoredDraft(
     const draft = { ...initialDraft, values: getValues() };
     const update = hasDraftChanges(draft)
       ? draftActions.writeDraft(draft)
-      : draftActions.removeDraft();
+      : draftActions.removeDraft(draft.id);
     update.catch(console.warn);
   }, [draftActions, getValues, initialDraft]);
 
-  // One draft is stored, and a notification can lead to a second editor. The focused one owns it.
-  useFocusEffect(
-    useCallback(() => {
-      updateStoredDraft();
-      return subscribe({ formState: { values: true }, callback: updateStoredDraft });
-    }, [subscribe, updateStoredDraft]),
-  );
+  useEffect(() => {
+    updateStoredDraft();
+    return subscribe({ formState: { values: true }, callback: updateStoredDraft });
+  }, [subscribe, updateStoredDraft]);
 
   return {
     async runWithStoredDraft(task) {
@@ -51,7 +47,7 @@ export function useStoredDraft(
     async closeDraft() {
       isClosedRef.current = true;
       await draftActions
-        .removeDraft()
+        .removeDraft(initialDraft.id)
         .then(() => draftActions.removeUnsavedFiles(initialDraft.gameId, getValues('photos')))
         .catch(console.warn);
     },

@@ -3,12 +3,12 @@ import { listAllPhotos } from '@/domain/photos';
 import type { JournalStorage } from '@/storage/JournalStorage';
 import { removePhotoFiles } from '@/storage/removePhotoFiles';
 
-/** Removes the records, queue, settings, draft and photo files. Only the device id stays. */
+/** Removes the records, queue, settings, drafts and photo files. Only the device id stays. */
 export async function removeJournal(storage: JournalStorage): Promise<void> {
   const { repository, drafts } = storage;
-  const draft = await drafts.readDraft();
-  const photos = [...listAllPhotos(repository.getJournal()), ...(draft?.values.photos ?? [])];
-  await drafts.removeDraft();
+  const draftPhotos = await drafts.readDraftPhotos();
+  const photos = [...listAllPhotos(repository.getJournal()), ...draftPhotos];
+  await drafts.removeAllDrafts();
   await repository.replaceJournal(transaction =>
     transaction.updateProfile(createProfile(transaction.profile.deviceId)),
   );
