@@ -7,6 +7,8 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  /** `Text` ignores this prop, unlike `View`, so it is passed on as `accessibilityLiveRegion`. */
+  'aria-live'?: 'polite';
 }
 
 /** Text that is already large scales less, as the system's own title styles do. */
@@ -22,10 +24,12 @@ export function AppText({
   color = 'text',
   align,
   style,
+  'aria-live': ariaLive,
   ...textProps
 }: AppTextProps): ReactElement {
   return (
     <Text
+      accessibilityLiveRegion={ariaLive}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}

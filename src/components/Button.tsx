@@ -3,6 +3,7 @@ import {
   ActivityIndicator,
   Pressable,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -64,7 +65,11 @@ export function Button({
         isDisabled && disabledStyle,
         style,
       ]}>
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {isBusy && (
+        <View aria-hidden>
+          <ActivityIndicator color={colors[color]} />
+        </View>
+      )}
       {!isBusy && Icon && <Icon size={20} strokeWidth={2.25} color={colors[color]} />}
       <AppText variant="bodyStrong" color={color} align="center" style={styles.label}>
         {label}

@@ -10,7 +10,7 @@ interface IllustrationProps {
 
 export function Illustration({ name }: IllustrationProps): ReactElement {
   return (
-    <Svg aria-hidden width={200} height={150} viewBox="0 0 200 150">
+    <Svg width={200} height={150} viewBox="0 0 200 150">
       <Path d={BACKDROP_PATH} fill={colors.primaryContainer} />
       {illustrations[name].map((shape, index) => (
         <Path

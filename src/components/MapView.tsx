@@ -77,7 +77,7 @@ export function MapView({
       />
       {loadCount === 0 && (
         <ActivityIndicator
-          aria-label="Loading the map"
+          accessibilityLabel="Loading the map"
           color={colors.primary}
           style={styles.spinner}
         />

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, radius, spacing } from '@/theme';
 
 import type { Action } from './Action';
@@ -25,12 +26,15 @@ interface NoticeProps {
 
 export function Notice({ tone = 'info', title, message, action }: NoticeProps): ReactElement {
   const { Icon, iconColor, backgroundColor } = TONES[tone];
+  const isAlert = tone !== 'info';
+
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
     <View style={[styles.notice, action && styles.withAction, { backgroundColor }]}>
       <Icon size={20} color={iconColor} />
       <View style={styles.content}>
-        <View accessible role={tone === 'info' ? undefined : 'alert'} aria-live="polite">
+        <View accessible role={isAlert ? 'alert' : undefined}>
           {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
           <AppText variant="caption">{message}</AppText>
         </View>

@@ -29,7 +29,7 @@ export function ProgressPanel({
           <ActivityIndicator
             accessible
             role="progressbar"
-            aria-label={title}
+            accessibilityLabel={title}
             color={colors.primary}
           />
         )}

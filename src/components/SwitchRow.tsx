@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 
 import { colors, spacing } from '@/theme';
 
@@ -10,6 +10,7 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   onValueChange: (value: boolean) => void;
 }
 
+/** The whole row toggles the switch, which alone is under the minimum touch size. */
 export function SwitchRow({
   value,
   onValueChange,
@@ -17,21 +18,26 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactElement {
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onValueChange}
-          disabled={isDisabled}
-          trackColor={{ false: colors.borderStrong, true: colors.primary }}
-          ios_backgroundColor={colors.borderStrong}
-          thumbColor={colors.onPrimary}
-          style={styles.switch}
-        />
-      }
-    />
+    <Pressable
+      accessible={false}
+      focusable={false}
+      onPress={isDisabled ? undefined : () => onValueChange(!value)}>
+      <ListRow
+        {...rowProps}
+        trailing={
+          <Switch
+            accessibilityLabel={rowProps.title}
+            value={value}
+            onValueChange={onValueChange}
+            disabled={isDisabled}
+            trackColor={{ false: colors.borderStrong, true: colors.primary }}
+            ios_backgroundColor={colors.borderStrong}
+            thumbColor={colors.onPrimary}
+            style={styles.switch}
+          />
+        }
+      />
+    </Pressable>
   );
 }
 

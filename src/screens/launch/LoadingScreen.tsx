@@ -11,7 +11,7 @@ export function LoadingScreen(): ReactElement {
     <SafeAreaView
       accessible
       role="progressbar"
-      aria-label="Opening your journal"
+      accessibilityLabel="Opening your journal"
       style={styles.screen}>
       <Skeleton style={styles.title} />
       <Skeleton style={styles.photo} />

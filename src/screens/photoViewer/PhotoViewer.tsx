@@ -67,7 +67,7 @@ export function PhotoViewer({
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label="Photo viewer"
       onAccessibilityEscape={onClose}
       style={styles.viewport}>

@@ -20,7 +20,7 @@ export function PhotoChooser({
     <FlatList
       horizontal
       role="radiogroup"
-      aria-label="Choose a photo"
+      accessibilityLabel="Choose a photo"
       data={photos}
       keyExtractor={photo => photo.id}
       renderItem={({ item, index }) => (

@@ -66,13 +66,13 @@ export function BarChart({
       role="img"
       aria-label={description}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => onPressIndex !== undefined}
+      onStartShouldSetResponder={onPressIndex && (() => true)}
       onResponderRelease={event =>
         onPressIndex?.(Math.floor((event.nativeEvent.locationX - left) / slotWidth))
       }
       style={{ height }}>
       {width > 0 && (
-        <Svg aria-hidden width={width} height={height} style={styles.drawing}>
+        <Svg width={width} height={height} style={styles.drawing}>
           {highlightedRange && (
             <Rect
               x={left + highlightedRange.startIndex * slotWidth}
