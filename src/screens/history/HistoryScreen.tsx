@@ -7,7 +7,8 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { getIsoMonth } from '@/domain/calendar/months';
-import { searchGames } from '@/domain/search/searchGames';
+import { filterGames } from '@/domain/filterGames';
+import { createGameSearch } from '@/domain/search/createGameSearch';
 import { useJournal } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import type { TabScreenProps } from '@/navigation/routes';
@@ -30,10 +31,11 @@ export function HistoryScreen(screenProps: TabScreenProps<'History'>): ReactElem
   const { view, filter, query, setView, setFilter, setQuery } = useHistoryState(screenProps);
   const [month, setMonth] = useState(getIsoMonth(today));
   const deferredQuery = useDeferredValue(query);
-  const games = useMemo(
-    () => searchGames(journal, { filter, query: deferredQuery }, today),
-    [deferredQuery, filter, journal, today],
+  const searchGames = useMemo(
+    () => createGameSearch(journal.teams, filterGames(journal, filter, today)),
+    [filter, journal, today],
   );
+  const games = searchGames(deferredQuery);
   const hasCriteria = query.trim() !== '' || Object.values(filter).some(Boolean);
   const viewControl = (
     <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />

@@ -1,14 +1,15 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
 
 import { removeStaleIds, type GameFilter } from '@/domain/filterGames';
-import type { SearchCriteria } from '@/domain/search/searchGames';
 import { useJournal } from '@/hooks/useJournal';
 import type { TabScreenProps } from '@/navigation/routes';
 
 export type HistoryView = 'list' | 'calendar';
 
-interface HistoryState extends SearchCriteria {
+interface HistoryState {
   view: HistoryView;
+  filter: GameFilter;
+  query: string;
   setView: (view: HistoryView) => void;
   setFilter: (filter: GameFilter) => void;
   setQuery: (query: string) => void;
