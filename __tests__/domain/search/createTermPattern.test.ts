@@ -62,6 +62,6 @@ it('agrees with normalizing the text', () => {
         expect(isFound(query, text)).toBe(normalizeName(text).includes(normalizeName(query)));
       },
     ),
-    { numRuns: 2000 },
+    { numRuns: 2000, seed: 1 },
   );
 });

@@ -38,7 +38,10 @@ export function createGameSearch(teams: Journal['teams'], games: readonly Game[]
     if (previous.query === query) {
       return previous.matches;
     }
-    const changedTerms = query.slice(previous.query.lastIndexOf(' ') + 1).split(' ');
+    const changedTerms = query
+      .slice(previous.query.lastIndexOf(' ') + 1)
+      .split(' ')
+      .filter(Boolean);
     const matches = changedTerms.reduce(
       (candidates, term) => filterByTerm(teams, candidates, term),
       previous.matches,
