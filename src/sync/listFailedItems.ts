@@ -2,12 +2,15 @@ import { formatScoreLine } from '@/domain/gameText';
 import type { Journal } from '@/domain/journal';
 
 import { findQueuedRecord, type QueuedRecord } from './upload/uploadQueue';
+import { REVERTED_MESSAGE } from './upload/withdrawUpload';
 
 export interface FailedItem {
   /** The id of the queue entry. */
   id: string;
   label: string;
   errorMessage: string;
+  /** Whether the change was undone, so that a retry sends nothing and only removes the item. */
+  isReverted: boolean;
 }
 
 function formatLabel(journal: Journal, { entry, record }: QueuedRecord): string {
@@ -28,7 +31,8 @@ export function listFailedItems(journal: Journal): FailedItem[] {
     const { id, errorMessage } = entry;
     const queued = errorMessage !== null && findQueuedRecord(journal, entry);
     if (queued) {
-      failedItems.push({ id, label: formatLabel(journal, queued), errorMessage });
+      const isReverted = errorMessage === REVERTED_MESSAGE;
+      failedItems.push({ id, label: formatLabel(journal, queued), errorMessage, isReverted });
     }
   }
   return failedItems;

@@ -2,9 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ListGroupItem } from '@/components/ListGroupItem';
-import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -12,6 +9,7 @@ import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useSyncState } from '@/hooks/useSyncState';
 import { spacing } from '@/theme';
 
+import { FailedItemCard } from './FailedItemCard';
 import { SyncNoticeCard } from './SyncNoticeCard';
 import { SyncSummaryNote } from './SyncSummaryNote';
 
@@ -24,28 +22,18 @@ export function SyncStatusScreen(): ReactElement {
     runAction('Couldn’t retry', () => retryItems(items.map(item => item.id)));
   }
 
-  const retryAllAction = { label: 'Retry all', onPress: () => requestRetry(failedItems) };
+  const retryableItems = failedItems.filter(item => !item.isReverted);
+  const retryAllAction = { label: 'Retry all', onPress: () => requestRetry(retryableItems) };
 
   return (
     <Screen>
       <FlashList
         data={failedItems}
         keyExtractor={item => item.id}
-        renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === failedItems.length - 1}>
-            <ListRow
-              title={item.label}
-              subtitle={item.errorMessage}
-              trailing={
-                <Button
-                  variant="text"
-                  label="Retry"
-                  accessibilityLabel={`Retry ${item.label}`}
-                  onPress={() => requestRetry([item])}
-                />
-              }
-            />
-          </ListGroupItem>
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <FailedItemCard item={item} onRetry={() => requestRetry([item])} />
+          </View>
         )}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -56,7 +44,7 @@ export function SyncStatusScreen(): ReactElement {
             {failedItems.length > 0 && (
               <Section
                 title="Couldn’t sync"
-                action={failedItems.length > 1 ? retryAllAction : undefined}
+                action={retryableItems.length > 1 ? retryAllAction : undefined}
               />
             )}
           </View>
@@ -70,4 +58,5 @@ export function SyncStatusScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
   header: { gap: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  item: { paddingBottom: spacing.md },
 });

@@ -23,9 +23,11 @@ import { isMissingOnServer, readServerDocument } from './sendUploads';
 import { settleAccepted } from './settleAccepted';
 import { findQueuedRecord, findSentEntry, type Upload } from './uploadQueue';
 
+export const REVERTED_MESSAGE = 'You can’t make this change in this collection, so it was undone.';
+
 /** The entry only reports the refusal: the record that it names equals the server's. */
 const REVERTED_ENTRY_FIELDS = {
-  errorMessage: 'You can’t make this change in this collection, so it was undone.',
+  errorMessage: REVERTED_MESSAGE,
   isUnconfirmed: false,
   restoredAt: null,
   isPurgeRequested: false,
