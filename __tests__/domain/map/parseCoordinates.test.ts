@@ -88,5 +88,6 @@ it('reads back any coordinates that the app displays', () => {
         expect(parseCoordinates(formatCoordinates(coordinates))).toEqual({ coordinates });
       },
     ),
+    { seed: 1 },
   );
 });

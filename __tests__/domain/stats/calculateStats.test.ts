@@ -1,6 +1,6 @@
 import { getCatalogRecords } from '@/domain/catalogRecords';
 import { CATALOG_KINDS } from '@/domain/records';
-import { searchGames } from '@/domain/search/searchGames';
+import { filterGames } from '@/domain/filterGames';
 import { calculateStats } from '@/domain/stats/calculateStats';
 import { rankRecords } from '@/domain/stats/rankRecords';
 
@@ -169,7 +169,7 @@ describe.each(CATALOG_KINDS)('the %s ranking', kind => {
       expect(topEntries.length).toBeGreaterThan(0);
       for (const { record, gameCount } of topEntries) {
         const filter = { ...scope, [`${kind}Id`]: record.id, isAttendedOnly: true };
-        expect(searchGames(journal, { filter, query: '' }, today)).toHaveLength(gameCount);
+        expect(filterGames(journal, filter, today)).toHaveLength(gameCount);
       }
     },
   );
