@@ -14,6 +14,8 @@ const ANDROID_PERMISSIONS: PermissionTable = {
 
 const IOS_USAGE_STRINGS: PermissionTable = {
   NSCameraUsageDescription: 'react-native-image-picker',
+  // The share sheet's Save Image action runs in the app's process.
+  NSPhotoLibraryAddUsageDescription: 'react-native-share',
   // Never prompted for, but the App Store requires it of any binary that links PhotoKit.
   NSPhotoLibraryUsageDescription: 'react-native-image-picker',
 };
