@@ -9,6 +9,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     fs.promises.copyFile(source, target, fs.constants.COPYFILE_EXCL);
   return {
     exists: async path => fs.existsSync(path),
+    getFSInfo: async () => ({ freeSpace: 134_221_824 }),
     readdir: fs.promises.readdir,
     unlink: path => fs.promises.rm(path, { recursive: true }),
     copyFile,
@@ -26,6 +27,8 @@ jest.mock('expo-file-system', () => {
     })),
   };
 });
+
+jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: async () => 4096 }));
 
 let directory;
 
@@ -65,4 +68,8 @@ it('lists a missing directory as empty', async () => {
 
 it('removes a missing path without an error', async () => {
   await expect(fileSystem.removePath(`${directory}/missing`)).resolves.toBeUndefined();
+});
+
+it('leaves the blocks that Android reserves out of the free space', async () => {
+  expect(await fileSystem.getFreeSpace()).toBe(4096);
 });

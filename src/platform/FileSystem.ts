@@ -19,7 +19,7 @@ export interface FileSystem {
   removePath(path: string): Promise<void>;
   /** Returns the size in bytes. */
   getFileSize(path: string): Promise<number>;
-  /** Returns the free bytes on the volume of `documentsDirectory`. */
+  /** Returns the bytes that the app can still write to the volume of `documentsDirectory`. */
   getFreeSpace(): Promise<number>;
   readBytes(path: string): Promise<Uint8Array>;
   /** Reads at most the first `byteCount` bytes, as one character per byte. */

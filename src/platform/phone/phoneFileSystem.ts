@@ -1,5 +1,6 @@
 import * as NativeFs from '@dr.pogodin/react-native-fs';
 import { File } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 import type { FileSystem } from '../FileSystem';
 import { toFileUri } from './fileUris';
@@ -34,7 +35,9 @@ export const phoneFileSystem: FileSystem = {
   },
   removePath,
   getFileSize: async path => (await NativeFs.stat(path)).size,
-  getFreeSpace: async () => (await NativeFs.getFSInfo()).freeSpace,
+  // `getFSInfo` and `Paths.availableDiskSpace` count blocks that Android reserves for the system,
+  // and omit the space that iOS frees on demand.
+  getFreeSpace: () => getFreeDiskStorageAsync(),
   readPrefix: (path, byteCount) => NativeFs.read(path, byteCount, 0, 'ascii'),
   // react-native-fs passes contents through base64 in JavaScript; expo-file-system does not.
   readBytes: async path => new File(toFileUri(path)).bytes(),
