@@ -18,9 +18,11 @@ import { phoneImageEncoder } from './phoneImageEncoder';
 import { phonePhotoPicker } from './phonePhotoPicker';
 import { phoneShareSheet } from './phoneShareSheet';
 import { phoneViewCapture } from './phoneViewCapture';
+import { removeTemporaryCopies } from './removeTemporaryCopies';
 import { systemClock } from './systemClock';
 
 export function createPhoneServices(): PlatformServices {
+  removeTemporaryCopies().catch(console.warn);
   return {
     archiver: phoneArchiver,
     clock: systemClock,
