@@ -13,7 +13,7 @@ import { createStores } from '@/stores/createStores';
 import type { Services } from '@/stores/Services';
 
 export default function App({ services }: { services: Services }): ReactElement {
-  const [stores] = useState(() => createStores(services));
+  const [stores] = useState(() => createStores(services, services.journalStorage));
 
   return (
     <GestureHandlerRootView>

@@ -7,6 +7,7 @@ import { createCloudServices } from './src/api/createCloudServices';
 import { createPhoneIdentityProvider } from './src/platform/phone/createPhoneIdentityProvider';
 import { createPhoneServices } from './src/platform/phone/createPhoneServices';
 import { readReleaseConfiguration } from './src/platform/phone/readReleaseConfiguration';
+import { createJournalStorage } from './src/storage/JournalStorage';
 
 const platform = createPhoneServices();
 const configuration = readReleaseConfiguration();
@@ -17,6 +18,6 @@ const cloud =
     configuration.firebaseOptions,
     createPhoneIdentityProvider(configuration.googleWebClientId),
   );
-const services = { ...platform, cloud };
+const services = { ...platform, cloud, journalStorage: createJournalStorage(platform) };
 
 registerRootComponent(() => <App services={services} />);

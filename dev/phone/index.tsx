@@ -4,6 +4,7 @@ import { NativeModules } from 'react-native';
 
 import { createPhonePersistence } from '@/api/connectToProject';
 import { createPhoneServices } from '@/platform/phone/createPhoneServices';
+import { createJournalStorage } from '@/storage/JournalStorage';
 import type { Services } from '@/stores/Services';
 
 import { createDevCloudServices } from '../createDevCloudServices';
@@ -21,7 +22,7 @@ async function createServices(): Promise<Services> {
     host: metroUrl.hostname,
     persistence: createPhonePersistence(platform.keyValueStorage),
   });
-  return { ...platform, cloud };
+  return { ...platform, cloud, journalStorage: createJournalStorage(platform) };
 }
 
 const services = createServices();
