@@ -1,4 +1,5 @@
 import { listRecoverableGames } from '@/domain/deletion';
+import { getGamePhotos } from '@/domain/photos';
 import { deleteGame } from '@/storage/deleteGame';
 import { purgeExpiredRecords, purgeGame } from '@/storage/purgeRecords';
 import { saveGame } from '@/storage/saveGame';
@@ -75,6 +76,18 @@ describe('a journal without an account', () => {
     await expect(purgeGame(storage, game.id)).rejects.toThrow('write failure');
 
     expect(services.fileSystem.listDocumentFiles()).toHaveLength(2);
+  });
+
+  it('lets a draft of the purged game be saved with its image', async () => {
+    const draft = buildEditDraft(storage, game.id, { notes: 'Sun' });
+    await storage.drafts.writeDraft(draft);
+    await deleteSeededGame();
+    await purgeGame(storage, game.id);
+
+    const copyId = await saveGame(storage, draft);
+
+    const [photoCopy] = getGamePhotos(getJournal(), copyId);
+    expect(await storage.photoFiles.hasFile(photoCopy, 'full')).toBe(true);
   });
 
   it('does not purge a game that is not deleted', async () => {

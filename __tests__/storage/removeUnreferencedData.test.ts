@@ -47,3 +47,12 @@ it('keeps every file when storage returns no records', async () => {
 
   expect(services.fileSystem.listDocumentFiles()).toHaveLength(4);
 });
+
+it('keeps the files of a lost database after a new game is logged', async () => {
+  services.keyValueStorage.entries.clear();
+  await seedStorage(services, { game: [buildGame()] });
+
+  await removeUnreferencedData(await openStorage(services));
+
+  expect(await storage.photoFiles.hasFile(savedPhoto, 'full')).toBe(true);
+});

@@ -124,3 +124,16 @@ describe.each([
     expect(listRecoverableGames(getJournal(), services.clock.getTime())).toEqual([]);
   });
 });
+
+it('keeps a synced game in Recently Deleted if a photo arrives before it is copied', async () => {
+  await seedGame({ accountUserId: 'fan' });
+  await deleteSeededCollection();
+
+  const restore = restoreGame(storage, game.id);
+  await storage.repository.runTransaction(transaction =>
+    transaction.putRecord('photo', buildPhoto(game.id, { uploadState: 'uploaded' })),
+  );
+
+  await expect(restore).rejects.toThrow('New photos');
+  expect(listRecoverableGames(getJournal(), services.clock.getTime())).toHaveLength(1);
+});

@@ -167,6 +167,16 @@ describe('a synced game that changes collection', () => {
     expect(isMarkedAttended(getJournal(), getJournal().games.get(copyId))).toBe(false);
   });
 
+  it('is refused if a photo arrives during the download', async () => {
+    const move = moveToRoadTrips();
+    await storage.repository.runTransaction(transaction =>
+      transaction.putRecord('photo', buildPhoto(game.id, { uploadState: 'uploaded' })),
+    );
+
+    await expect(move).rejects.toThrow('New photos');
+    expect(getJournal().activeGames).toEqual([friendGame]);
+  });
+
   it('is refused while an image cannot be downloaded', async () => {
     await storage.photoFiles.removeFiles([photo]);
 

@@ -135,6 +135,8 @@ export interface Profile {
   lastBackupAt: IsoDateTime | null;
   /** When Replace or Merge last inserted a record, in milliseconds since the Unix epoch. */
   lastRestoredAt: number | null;
+  /** Set if photo files existed before this profile, so the database that named them was lost. */
+  hasLostRecords?: true;
 }
 
 export interface CatalogRecordByKind {

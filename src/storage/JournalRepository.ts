@@ -1,6 +1,8 @@
 import { splitIntoChunks } from '@/domain/arrays';
 import { deriveId } from '@/domain/ids';
 import { createEmptyJournal, createProfile, type Journal } from '@/domain/journal';
+import { PHOTO_DIRECTORIES } from '@/domain/photos';
+import type { Profile } from '@/domain/records';
 import { MAX_KEYS_PER_CALL } from '@/platform/KeyValueStorage';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
@@ -19,7 +21,10 @@ import {
   SCHEMA_VERSION_KEY,
 } from './storageKeys';
 
-type RepositoryServices = Pick<PlatformServices, 'clock' | 'device' | 'keyValueStorage'>;
+type RepositoryServices = Pick<
+  PlatformServices,
+  'clock' | 'device' | 'fileSystem' | 'keyValueStorage'
+>;
 type TransactionBody<Result> = (transaction: JournalTransaction) => Result | Promise<Result>;
 
 /** One key of each call is reserved for the profile. */
@@ -51,11 +56,10 @@ export class JournalRepository {
   }
 
   loadJournal(): Promise<void> {
-    const { device, keyValueStorage } = this.services;
+    const { keyValueStorage } = this.services;
     return this.writeQueue.runTask(async () => {
       const stored = await readStoredJournal(keyValueStorage);
-      const profile =
-        stored.profile ?? createProfile(deriveId('device', await device.getUniqueId()));
+      const profile = stored.profile ?? (await this.createFirstProfile());
       if (stored.profile === null) {
         await keyValueStorage.setMany({
           [SCHEMA_VERSION_KEY]: String(SCHEMA_VERSION),
@@ -111,6 +115,16 @@ export class JournalRepository {
   /** Frees the keys of a replaced journal, or of a Replace that did not finish. */
   removeStaleGenerations(): Promise<void> {
     return this.writeQueue.runTask(() => this.removeStaleKeys());
+  }
+
+  private async createFirstProfile(): Promise<Profile> {
+    const { device, fileSystem } = this.services;
+    const profile = createProfile(deriveId('device', await device.getUniqueId()));
+    // Android replaces a corrupt database with an empty one and reports no error.
+    const hasPhotoDirectory = await fileSystem.hasPath(
+      `${fileSystem.documentsDirectory}/${PHOTO_DIRECTORIES.full}`,
+    );
+    return hasPhotoDirectory ? { ...profile, hasLostRecords: true } : profile;
   }
 
   private async removeStaleKeys(): Promise<void> {

@@ -1,7 +1,9 @@
 import { isMarkedAttended } from '@/domain/attendance';
 import { NO_DELETION } from '@/domain/deletion';
+import { UserFacingError } from '@/domain/errors';
 import { deriveId } from '@/domain/ids';
 import { isLocalOnly } from '@/domain/isLocalOnly';
+import type { Journal } from '@/domain/journal';
 import { findPhoto, getGamePhotos, getInitialUploadState, toLocalPhoto } from '@/domain/photos';
 import type { Game, Photo } from '@/domain/records';
 
@@ -34,6 +36,17 @@ export async function downloadGameImages(
   }
   for (const photo of getGamePhotos(journal, gameId)) {
     await photoLoader.loadFile(photo, 'full');
+  }
+}
+
+/**
+ * Throws if the game has gained a photo since `initialJournal`, the snapshot from before
+ * `downloadGameImages`. A copy would lack its image, which is then purged with the original.
+ */
+export function assertNoNewPhotos(initialJournal: Journal, journal: Journal, gameId: string): void {
+  const initialIds = new Set(getGamePhotos(initialJournal, gameId).map(photo => photo.id));
+  if (getGamePhotos(journal, gameId).some(photo => !initialIds.has(photo.id))) {
+    throw new UserFacingError('New photos have just arrived from another phone. Try again.');
   }
 }
 

@@ -1,11 +1,10 @@
 import { UserFacingError } from '@/domain/errors';
 import type { Journal } from '@/domain/journal';
 import { LongTask } from '@/domain/LongTask';
-import { getGamePhotos } from '@/domain/photos';
 import type { Game } from '@/domain/records';
 import { canEditGames } from '@/domain/roles';
 
-import { downloadGameImages } from './copyGame';
+import { assertNoNewPhotos, downloadGameImages } from './copyGame';
 import { deleteGame } from './deleteGame';
 import { ensureDefaultCollection } from './ensureDefaultCollection';
 import type { JournalStorage } from './JournalStorage';
@@ -15,12 +14,6 @@ import { getOwnedCollection } from './saveCollection';
 
 function listGames(journal: Journal, collectionId: string): Game[] {
   return journal.activeGames.filter(game => game.collectionId === collectionId);
-}
-
-function listPhotoIds(journal: Journal, collectionId: string): string[] {
-  return listGames(journal, collectionId).flatMap(game =>
-    getGamePhotos(journal, game.id).map(photo => photo.id),
-  );
 }
 
 /** Call it last, so that an interrupted transaction leaves no game in a deleted collection. */
@@ -49,20 +42,18 @@ export async function mergeCollection(
   const downloadTask = task.createSubtask(0, 0.8);
   const moveTask = task.createSubtask(0.8, 1);
   const initialJournal = storage.repository.getJournal();
-  const downloadedIds = new Set(listPhotoIds(initialJournal, sourceId));
   await downloadTask.processItems(listGames(initialJournal, sourceId), game =>
     downloadGameImages(storage, game.id),
   );
   await storage.repository.runTransaction(async transaction => {
     const { journal } = transaction;
-    if (listPhotoIds(journal, sourceId).some(photoId => !downloadedIds.has(photoId))) {
-      throw new UserFacingError('New photos have just arrived in this collection. Try again.');
-    }
+    const games = listGames(journal, sourceId);
+    games.forEach(game => assertNoNewPhotos(initialJournal, journal, game.id));
     if (targetId !== null && !canEditGames(journal, targetId)) {
       throw new UserFacingError('You can no longer add games to the collection you chose.');
     }
     const collectionId = targetId ?? ensureDefaultCollection(transaction).id;
-    await moveTask.processItems(listGames(journal, sourceId), game =>
+    await moveTask.processItems(games, game =>
       moveGame(transaction, storage.photoFiles, game, collectionId),
     );
     markCollectionDeleted(transaction, sourceId);

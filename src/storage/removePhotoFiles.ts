@@ -2,13 +2,17 @@ import type { Photo } from '@/domain/records';
 
 import type { JournalStorage } from './JournalStorage';
 
-/** Also drops the cached file URIs, since a restore can bring a photo back without its files. */
+/**
+ * Keeps the files that a draft names, since its editor can still save them in a copy of the game.
+ * Also drops the cached file URIs, since a restore can bring a photo back without its files.
+ */
 export async function removePhotoFiles(
-  { photoFiles, photoLoader }: JournalStorage,
+  { drafts, photoFiles, photoLoader }: JournalStorage,
   photos: readonly Pick<Photo, 'localUri'>[],
 ): Promise<void> {
   if (photos.length > 0) {
-    await photoFiles.removeFiles(photos);
+    const draftUris = new Set((await drafts.readDraftPhotos()).map(photo => photo.localUri));
+    await photoFiles.removeFiles(photos.filter(photo => !draftUris.has(photo.localUri)));
     photoLoader.invalidateFiles();
   }
 }

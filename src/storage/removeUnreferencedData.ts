@@ -17,6 +17,9 @@ export async function removeUnreferencedData({
   if (journal.games.size === 0) {
     return;
   }
-  await photoFiles.removeUnreferencedFiles([...listAllPhotos(journal), ...draftPhotos]);
+  // After lost records, a backup without photos can still bring back the records of these files.
+  if (!journal.profile.hasLostRecords) {
+    await photoFiles.removeUnreferencedFiles([...listAllPhotos(journal), ...draftPhotos]);
+  }
   await repository.removeStaleGenerations();
 }

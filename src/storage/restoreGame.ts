@@ -5,7 +5,7 @@ import { getRecord } from '@/domain/journal';
 import { getGamePhotos } from '@/domain/photos';
 import { canEditGames } from '@/domain/roles';
 
-import { copyGame, downloadGameImages } from './copyGame';
+import { assertNoNewPhotos, copyGame, downloadGameImages } from './copyGame';
 import { ensureDefaultCollection } from './ensureDefaultCollection';
 import type { JournalStorage } from './JournalStorage';
 import { requestPurge } from './purgeRecords';
@@ -32,6 +32,7 @@ export async function restoreGame(storage: JournalStorage, gameId: string): Prom
       transaction.updateRecord('game', game, { ...NO_DELETION, collectionId }, queueOptions);
       return gameId;
     }
+    assertNoNewPhotos(initialJournal, journal, gameId);
     const copyId = createRandomId();
     const photos = getGamePhotos(journal, gameId);
     await copyGame(transaction, storage.photoFiles, { game, photos, copyId, collectionId });

@@ -12,7 +12,7 @@ import { getStoredPhotos, hasOwnDeletion } from '@/domain/photos';
 import type { Game, Photo } from '@/domain/records';
 import { canEditGames } from '@/domain/roles';
 
-import { copyGame, downloadGameImages } from './copyGame';
+import { assertNoNewPhotos, copyGame, downloadGameImages } from './copyGame';
 import { deleteGame } from './deleteGame';
 import { ensureDefaultCollection } from './ensureDefaultCollection';
 import type { JournalStorage } from './JournalStorage';
@@ -62,6 +62,7 @@ function saveChangedRecords(transaction: JournalTransaction, game: Game, photos:
  * read-only while the editor was open: the user's work is then saved as a copy.
  */
 export async function saveGame(storage: JournalStorage, draft: GameDraft): Promise<string> {
+  const initialJournal = storage.repository.getJournal();
   if (hasCollectionChange(draft)) {
     await downloadGameImages(storage, draft.gameId);
   }
@@ -96,6 +97,9 @@ export async function saveGame(storage: JournalStorage, draft: GameDraft): Promi
       return gameId;
     }
 
+    if (isEditable) {
+      assertNoNewPhotos(initialJournal, journal, gameId);
+    }
     const copyId = createRandomId();
     const keptPhotos = photos.filter(photo => !hasOwnDeletion(photo));
     await copyGame(transaction, storage.photoFiles, {
