@@ -8,7 +8,8 @@ function openFilter(value) {
     <FilterChip
       label="Team"
       allLabel="All teams"
-      options={[{ value: 1, label: 'Gulls' }]}
+      selectedLabel={value && 'Gulls'}
+      listOptions={() => [{ value: 'gulls', label: 'Gulls' }]}
       value={value}
       onChange={onChange}
     />,
@@ -18,24 +19,24 @@ function openFilter(value) {
 }
 
 it('reports the choice and closes its sheet', () => {
-  const onChange = openFilter(null);
+  const onChange = openFilter(undefined);
 
   fireEvent.press(screen.getByRole('radio', { name: 'Gulls', checked: false }));
 
-  expect(onChange).toHaveBeenCalledWith(1);
+  expect(onChange).toHaveBeenCalledWith('gulls');
   expect(screen.queryByRole('radio')).toBeNull();
 });
 
 it('clears the filter with its first choice', () => {
-  const onChange = openFilter(1);
+  const onChange = openFilter('gulls');
 
   fireEvent.press(screen.getByRole('radio', { name: 'All teams' }));
 
-  expect(onChange).toHaveBeenCalledWith(null);
+  expect(onChange).toHaveBeenCalledWith(undefined);
 });
 
 it('closes without a change on the Android back button', () => {
-  const onChange = openFilter(1);
+  const onChange = openFilter('gulls');
 
   fireEvent(screen.getByRole('heading', { name: 'Team' }), 'requestClose');
 

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { RETENTION_DAY_COUNT } from '@/domain/deletion';
+
 import { EmptyState } from './EmptyState';
 import { ScrollScreen } from './ScrollScreen';
 
 const DELETED_TEXT = {
   title: 'This game was deleted',
-  message: 'For 30 days it can be restored from Recently Deleted, on the phone that deleted it.',
+  message: `For ${RETENTION_DAY_COUNT} days it can be restored from Recently Deleted, on the phone that deleted it.`,
 };
 const UNKNOWN_TEXT = {
   title: 'This game isn’t on this phone',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TeamRecord } from '@/domain/calculateTeamRecord';
 import { describeTeamRecord } from '@/domain/stats/statsText';
+import { formatNumber } from '@/domain/text';
 import { colors, radius, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -27,7 +28,7 @@ export function RecordBar({ teamName, record, isCompact = false }: RecordBarProp
         {SEGMENTS.map(({ key, label, color }) => (
           <View key={key} style={styles.figure}>
             <AppText variant={isCompact ? 'title' : 'largeTitle'} color={color}>
-              {record[key].toLocaleString('en')}
+              {formatNumber(record[key])}
             </AppText>
             <AppText variant="overline" color="textSecondary">
               {label}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import { colors, pressedStyle, spacing } from '@/theme';
@@ -17,7 +17,6 @@ interface SelectFieldProps extends FieldProps {
   /** Shows a clear button while the field has a value. */
   onClear?: () => void;
   icon?: LucideIcon;
-  leading?: ReactNode;
 }
 
 /** A form field that shows a choice and opens its picker. */
@@ -27,7 +26,6 @@ export function SelectField({
   onPress,
   onClear,
   icon: Icon,
-  leading,
   ...fieldProps
 }: SelectFieldProps): ReactElement {
   const { label } = fieldProps;
@@ -44,7 +42,7 @@ export function SelectField({
           onPress();
         }}
         style={({ pressed }) => [styles.button, pressed && pressedStyle]}>
-        {leading ?? (Icon && <Icon size={20} color={colors.textSecondary} />)}
+        {Icon && <Icon size={20} color={colors.textSecondary} />}
         <AppText
           variant={hasValue ? 'bodyStrong' : 'body'}
           color={hasValue ? 'text' : 'textSecondary'}

@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
 
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { ScrollScreen } from './ScrollScreen';
 
 interface SharePreviewProps {
-  /** The content of the picture. */
+  /** The content of the picture, which adds its backdrop and signature. */
   children: ReactNode;
   /** Shown under the picture and left out of it. */
   controls?: ReactNode;
@@ -47,6 +48,9 @@ export function SharePreview({ children, controls }: SharePreviewProps): ReactEl
           collapsable={false}
           style={styles.picture}>
           {children}
+          <AppText variant="handwriting" color="onPrimary" align="center">
+            From my Bleacherbook
+          </AppText>
         </View>
       </Card>
       {controls}
@@ -56,5 +60,5 @@ export function SharePreview({ children, controls }: SharePreviewProps): ReactEl
 
 const styles = StyleSheet.create({
   // A transparent PNG shows as black in many receiving apps.
-  picture: { backgroundColor: colors.background },
+  picture: { gap: spacing.md, padding: spacing.lg, backgroundColor: colors.primary },
 });

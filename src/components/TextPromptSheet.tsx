@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
 
 import { describeError } from '@/domain/errors';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -15,13 +14,11 @@ interface TextPromptSheetProps {
   submitLabel: string;
   initialValue?: string;
   placeholder?: string;
-  hint?: string;
   /** Returns a message for the user if the trimmed `text` is invalid. */
   validate?: (text: string) => string | null | undefined;
   /** Receives the trimmed text. The sheet closes if it resolves, and shows the error if it rejects. */
   onSubmit: (text: string) => unknown;
   onClose: () => void;
-  inputProps?: TextInputProps;
 }
 
 export function TextPromptSheet({
@@ -31,7 +28,6 @@ export function TextPromptSheet({
   validate,
   onSubmit,
   onClose,
-  inputProps,
   ...fieldProps
 }: TextPromptSheetProps): ReactElement {
   const { isRunning, runAction } = useAsyncAction();
@@ -64,7 +60,6 @@ export function TextPromptSheet({
         autoFocus
         returnKeyType="done"
         {...fieldProps}
-        {...inputProps}
         value={field.value}
         error={fieldState.error?.message}
         onChangeText={field.onChange}

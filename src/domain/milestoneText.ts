@@ -2,7 +2,7 @@ import { getTeamNames, type TeamNames } from './gameText';
 import { getRecord, type Journal } from './journal';
 import type { HeadToHeadMilestone, Milestone } from './milestones';
 import type { Game } from './records';
-import { formatCount } from './text';
+import { formatCount, formatNumber } from './text';
 
 interface MilestoneText {
   title: string;
@@ -37,7 +37,7 @@ export function describeMilestone(
         title:
           milestone.gameCount === 1
             ? 'The first game in your journal'
-            : `Your ${milestone.gameCount.toLocaleString('en')}th game`,
+            : `Your ${formatNumber(milestone.gameCount)}th game`,
       };
     case 'firstVenue':
       return { title: `First visit to ${getRecord(journal.venues, milestone.venueId).name}` };

@@ -36,7 +36,12 @@ export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : Number(left > right);
 }
 
+/** Returns text such as "1,200". */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en');
+}
+
 /** Returns text such as "1 game" or "1,200 games". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

@@ -55,6 +55,12 @@ it('combines the favourites and collection filters', async () => {
   expect(countPhotos()).toBe(1);
 });
 
+it('offers no collection filter for a journal with one collection', async () => {
+  await openGallery({ game: [buildGame({ id: 'recent' })], photo: [buildPhoto('recent')] });
+
+  expect(screen.queryAllByRole('button', { name: /^Collection: / })).toHaveLength(0);
+});
+
 it('opens the viewer on the tapped photo, and its game from there', async () => {
   await openGallery();
 

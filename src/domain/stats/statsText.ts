@@ -1,5 +1,5 @@
 import type { TeamRecord } from '../calculateTeamRecord';
-import { formatCount } from '../text';
+import { formatCount, formatNumber } from '../text';
 
 /** Returns text such as "3 wins, 1 draw, 0 losses, 2 with no score". */
 export function describeTeamRecord(record: TeamRecord): string {
@@ -15,7 +15,7 @@ export function describeTeamRecord(record: TeamRecord): string {
 
 /** Returns text such as "2 with no score", or null if `unscoredCount` is 0. */
 export function describeUnscoredCount({ unscoredCount }: TeamRecord): string | null {
-  return unscoredCount === 0 ? null : `${unscoredCount.toLocaleString('en')} with no score`;
+  return unscoredCount === 0 ? null : `${formatNumber(unscoredCount)} with no score`;
 }
 
 /** Returns text such as "3W 1D 0L". */

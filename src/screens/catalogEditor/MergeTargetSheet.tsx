@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { OptionSheet } from '@/components/OptionSheet';
+import { toCatalogOption } from '@/components/toCatalogOption';
 import { getCatalogSections } from '@/domain/catalog/catalogSections';
-import { describeCatalogRecord } from '@/domain/catalog/catalogText';
+import { getRecord } from '@/domain/journal';
 import type { CatalogRecord } from '@/domain/records';
 
 import type { CatalogFormProps } from './useCatalogForm';
@@ -23,12 +24,7 @@ export function MergeTargetSheet({
     const { favorites, others } = getCatalogSections(records);
     return [...favorites, ...others]
       .filter(target => target.id !== record.id)
-      .map(target => ({
-        value: target,
-        label: target.name,
-        description: describeCatalogRecord(target, gameCounts.get(target.id)),
-        isFavorite: target.isFavorite,
-      }));
+      .map(target => toCatalogOption(target, gameCounts.get(target.id)));
   }, [gameCounts, record.id, records]);
 
   return (
@@ -36,7 +32,7 @@ export function MergeTargetSheet({
       title={`Which ${kind} do you keep?`}
       options={options}
       emptyMessage={`You have no other ${kind} to merge it into.`}
-      onSelect={onSelect}
+      onSelect={targetId => onSelect(getRecord(records, targetId))}
       onClose={onClose}
     />
   );

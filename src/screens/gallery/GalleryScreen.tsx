@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
-import { FilterChip } from '@/components/FilterChip';
+import { CollectionFilterChip } from '@/components/CollectionFilterChip';
 import { Screen } from '@/components/Screen';
 import { listCollections } from '@/domain/collections';
 import { useJournal } from '@/hooks/useJournal';
@@ -15,14 +15,14 @@ import { PhotoGrid } from './PhotoGrid';
 
 export function GalleryScreen(): ReactElement {
   const collections = listCollections(useJournal('collections'));
-  const [chosenCollectionId, setChosenCollectionId] = useState<string | null>(null);
+  const [chosenCollectionId, setChosenCollectionId] = useState<string>();
   const [isFavoriteOnly, setIsFavoriteOnly] = useState(false);
   // The chosen collection can be deleted while this tab stays mounted.
   const collectionId = collections.find(({ id }) => id === chosenCollectionId)?.id;
   const filter = useMemo(() => ({ collectionId, isFavoriteOnly }), [collectionId, isFavoriteOnly]);
 
   function clearFilter(): void {
-    setChosenCollectionId(null);
+    setChosenCollectionId(undefined);
     setIsFavoriteOnly(false);
   }
 
@@ -37,13 +37,7 @@ export function GalleryScreen(): ReactElement {
             isSelected={isFavoriteOnly}
             onPress={() => setIsFavoriteOnly(!isFavoriteOnly)}
           />
-          <FilterChip
-            label="Collection"
-            allLabel="All collections"
-            options={collections.map(({ id, name }) => ({ value: id, label: name }))}
-            value={collectionId ?? null}
-            onChange={setChosenCollectionId}
-          />
+          <CollectionFilterChip value={collectionId} onChange={setChosenCollectionId} />
         </ChipRow>
       </View>
       <PhotoGrid

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
-import { LazyFilterChip } from '@/components/LazyFilterChip';
+import { FilterChip } from '@/components/FilterChip';
 import type { GameFilter } from '@/domain/filterGames';
 import { useJournal } from '@/hooks/useJournal';
 
@@ -23,14 +23,14 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
   function renderChip(field: FilterField): ReactElement {
     const value = filter[field.key];
     return (
-      <LazyFilterChip
+      <FilterChip
         key={field.key}
         label={field.label}
         allLabel={field.allLabel}
-        value={value ?? null}
+        value={value}
         selectedLabel={value && field.getValueLabel(journal, value)}
         listOptions={() => field.listOptions(journal)}
-        onChange={newValue => onChange({ ...filter, [field.key]: newValue ?? undefined })}
+        onChange={newValue => onChange({ ...filter, [field.key]: newValue })}
       />
     );
   }

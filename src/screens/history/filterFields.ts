@@ -1,5 +1,5 @@
 import type { Option } from '@/components/OptionSheet';
-import { describeCatalogRecord } from '@/domain/catalog/catalogText';
+import { toCatalogOption } from '@/components/toCatalogOption';
 import { countGamesByRecordId } from '@/domain/catalog/catalogUsage';
 import { getCatalogRecords } from '@/domain/catalogRecords';
 import { listCollections } from '@/domain/collections';
@@ -30,12 +30,7 @@ function listCatalogOptions(journal: OptionSource, kind: CatalogKind): Option<st
         right.gameCount - left.gameCount ||
         compareStrings(left.record.name, right.record.name),
     )
-    .map(({ record, gameCount }) => ({
-      value: record.id,
-      label: record.name,
-      description: describeCatalogRecord(record, gameCount),
-      isFavorite: record.isFavorite,
-    }));
+    .map(({ record, gameCount }) => toCatalogOption(record, gameCount));
 }
 
 function createCatalogField(kind: CatalogKind, label: string, allLabel: string): FilterField {

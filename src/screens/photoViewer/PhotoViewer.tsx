@@ -6,6 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Photo } from '@/domain/records';
+import { formatNumber } from '@/domain/text';
 import { colors, spacing } from '@/theme';
 
 import { PhotoPage } from './PhotoPage';
@@ -25,7 +26,7 @@ interface PhotoViewerProps {
 }
 
 function formatPosition(index: number, photoCount: number): string {
-  return `${(index + 1).toLocaleString('en')} of ${photoCount.toLocaleString('en')}`;
+  return `${formatNumber(index + 1)} of ${formatNumber(photoCount)}`;
 }
 
 export function PhotoViewer({

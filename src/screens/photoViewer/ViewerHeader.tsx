@@ -1,15 +1,11 @@
-import Heart from 'lucide-react-native/icons/heart';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FavoritePhotoButton } from '@/components/FavoritePhotoButton';
 import { IconButton } from '@/components/IconButton';
-import { canEditGame } from '@/domain/gameEditor/drafts';
 import type { Photo } from '@/domain/records';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useJournal } from '@/hooks/useJournal';
-import { useJournalActions } from '@/hooks/useJournalActions';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 import { useLivePhoto } from './useLivePhoto';
@@ -22,10 +18,7 @@ interface ViewerHeaderProps {
 }
 
 export function ViewerHeader({ photo, positionLabel, onClose }: ViewerHeaderProps): ReactElement {
-  const journal = useJournal('games', 'collections', 'participants', 'profile');
   const livePhoto = useLivePhoto(photo);
-  const { setPhotoFavorite } = useJournalActions();
-  const { runAction } = useAsyncAction();
 
   return (
     <ViewerBar edge="top">
@@ -34,18 +27,8 @@ export function ViewerHeader({ photo, positionLabel, onClose }: ViewerHeaderProp
         {positionLabel}
       </AppText>
       <View style={styles.action}>
-        {livePhoto && !livePhoto.isTicket && canEditGame(journal, photo.gameId) && (
-          <IconButton
-            icon={Heart}
-            label="Mark favourite photo"
-            color="onPrimary"
-            isSelected={livePhoto.isFavorite}
-            onPress={() =>
-              runAction('Couldn’t change the favourite', () =>
-                setPhotoFavorite(livePhoto, !livePhoto.isFavorite),
-              )
-            }
-          />
+        {livePhoto && !livePhoto.isTicket && (
+          <FavoritePhotoButton photo={livePhoto} label="Mark favourite photo" color="onPrimary" />
         )}
       </View>
     </ViewerBar>

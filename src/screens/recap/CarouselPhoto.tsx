@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { FavoritePhotoButton } from '@/components/FavoritePhotoButton';
 import { PhotoCard } from '@/components/PhotoCard';
 import { PhotoImage } from '@/components/PhotoImage';
 import { formatAttribution } from '@/domain/attribution';
 import type { Photo } from '@/domain/records';
-import { canEditGames } from '@/domain/roles';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useJournal } from '@/hooks/useJournal';
-import { useJournalActions } from '@/hooks/useJournalActions';
 import { MIN_TOUCH_SIZE, pressedStyle, spacing } from '@/theme';
 
 interface CarouselPhotoProps {
@@ -29,8 +25,6 @@ export function CarouselPhoto({
   photoCount,
 }: CarouselPhotoProps): ReactElement {
   const journal = useJournal('collections', 'participants', 'profile');
-  const { setPhotoFavorite } = useJournalActions();
-  const { runAction } = useAsyncAction();
   const navigation = useNavigation();
   const attribution = formatAttribution(journal, collectionId, photo);
   const positionLabel = `${index + 1} of ${photoCount}`;
@@ -40,10 +34,6 @@ export function CarouselPhoto({
       source: { kind: 'game', gameId: photo.gameId },
       photoId: photo.id,
     });
-  }
-
-  function toggleFavorite(): void {
-    runAction('Couldn’t change the favourite', () => setPhotoFavorite(photo, !photo.isFavorite));
   }
 
   return (
@@ -63,15 +53,11 @@ export function CarouselPhoto({
               </AppText>
             )}
           </View>
-          {canEditGames(journal, collectionId) && (
-            <IconButton
-              icon={Heart}
-              label={`Mark favourite photo ${index + 1}`}
-              color={photo.isFavorite ? 'error' : 'textSecondary'}
-              isSelected={photo.isFavorite}
-              onPress={toggleFavorite}
-            />
-          )}
+          <FavoritePhotoButton
+            photo={photo}
+            label={`Mark favourite photo ${index + 1}`}
+            color={photo.isFavorite ? 'error' : 'textSecondary'}
+          />
         </View>
       }>
       <Pressable

@@ -5,7 +5,8 @@ import { AppText } from '@/components/AppText';
 import { StatCard } from '@/components/StatCard';
 import { Ticket } from '@/components/Ticket';
 import type { SeasonReview } from '@/domain/stats/buildSeasonReview';
-import { colors, spacing } from '@/theme';
+import { formatNumber } from '@/domain/text';
+import { spacing } from '@/theme';
 
 import { FeaturedGame } from './FeaturedGame';
 import { NewVenuesNote } from './NewVenuesNote';
@@ -22,7 +23,7 @@ export function ReviewPage({ review }: ReviewPageProps): ReactElement {
   const featuredGame = biggestWin ?? latestGame;
 
   return (
-    <View style={styles.page}>
+    <>
       <View style={styles.header}>
         <View accessible role="heading">
           <AppText variant="handwritingLarge" color="highlight">
@@ -33,7 +34,7 @@ export function ReviewPage({ review }: ReviewPageProps): ReactElement {
           </AppText>
         </View>
         <StatCard
-          value={gameCount.toLocaleString('en')}
+          value={formatNumber(gameCount)}
           label={gameCount === 1 ? 'Game' : 'Games'}
           style={styles.gameCount}
         />
@@ -48,15 +49,11 @@ export function ReviewPage({ review }: ReviewPageProps): ReactElement {
         ))}
       </Ticket>
       {newVenues.length > 0 && <NewVenuesNote venues={newVenues} />}
-      <AppText variant="handwriting" color="onPrimary" align="center">
-        From my Bleacherbook
-      </AppText>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { gap: spacing.md, padding: spacing.lg, backgroundColor: colors.primary },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { GameCover } from '@/components/GameCover';
@@ -9,7 +9,7 @@ import { PhotoImage } from '@/components/PhotoImage';
 import { getTeamNames } from '@/domain/gameText';
 import type { Game, Photo } from '@/domain/records';
 import { useJournal } from '@/hooks/useJournal';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 interface ShareCardProps {
   game: Game;
@@ -31,11 +31,12 @@ export function ShareCard({
   const cover = <GameCover {...getTeamNames(teams, game)} size="large" />;
 
   return (
-    <View style={styles.card}>
+    <>
       <PhotoCard
         size="large"
         tilt="left"
         aspectRatio={4 / 3}
+        style={styles.print}
         footer={
           includesNotes && (
             <AppText variant="handwriting" numberOfLines={MAX_NOTES_LINE_COUNT}>
@@ -55,19 +56,10 @@ export function ShareCard({
         )}
       </PhotoCard>
       <GameScoreCard game={game} includesSeat={includesSeat} />
-      <AppText variant="handwriting" color="onPrimary" align="center">
-        From my Bleacherbook
-      </AppText>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.md,
-    backgroundColor: colors.primary,
-  },
+  print: { marginTop: spacing.sm },
 });

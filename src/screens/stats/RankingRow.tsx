@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { TeamAvatar } from '@/components/TeamAvatar';
 import { getQualifier } from '@/domain/catalog/catalogText';
 import type { RankingEntry } from '@/domain/stats/rankRecords';
-import { formatCount } from '@/domain/text';
+import { formatCount, formatNumber } from '@/domain/text';
 import { colors, radius, spacing } from '@/theme';
 
 interface RankingRowProps {
@@ -25,7 +25,7 @@ export function RankingRow({ entry, maxGameCount, onPress }: RankingRowProps): R
       <ListRow
         title={record.name}
         subtitle={qualifier}
-        value={gameCount.toLocaleString('en')}
+        value={formatNumber(gameCount)}
         leading={'level' in record ? <TeamAvatar name={record.name} size={34} /> : undefined}
         accessibilityLabel={[record.name, qualifier, formatCount(gameCount, 'game')]
           .filter(Boolean)

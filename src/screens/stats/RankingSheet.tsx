@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { OptionSheet } from '@/components/OptionSheet';
 import { TeamAvatar } from '@/components/TeamAvatar';
-import { describeCatalogRecord } from '@/domain/catalog/catalogText';
+import { toCatalogOption } from '@/components/toCatalogOption';
 import { getCatalogRecords } from '@/domain/catalogRecords';
 import type { CatalogKind } from '@/domain/records';
 import type { GameGroups } from '@/domain/stats/groupGames';
@@ -29,12 +29,9 @@ export function RankingSheet({
   const records = getCatalogRecords(useJournal('teams', 'leagues', 'venues'), kind);
   const options = useMemo(
     () =>
-      rankRecords(records, groups).map(({ record, gameCount }) => ({
-        value: record.id,
-        label: record.name,
-        description: describeCatalogRecord(record, gameCount),
-        isFavorite: record.isFavorite,
-      })),
+      rankRecords(records, groups).map(({ record, gameCount }) =>
+        toCatalogOption(record, gameCount),
+      ),
     [groups, records],
   );
 

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
+import { CollectionFilterChip } from '@/components/CollectionFilterChip';
 import { FilterChip } from '@/components/FilterChip';
-import { LazyFilterChip } from '@/components/LazyFilterChip';
-import { listCollections } from '@/domain/collections';
 import type { StatsScope } from '@/domain/stats/calculateStats';
-import { useJournal } from '@/hooks/useJournal';
 import { spacing } from '@/theme';
 
 import { useSeasonOptions } from './useSeasonOptions';
@@ -17,26 +15,22 @@ interface ScopeBarProps {
 }
 
 export function ScopeBar({ scope, onChange }: ScopeBarProps): ReactElement {
-  const collections = listCollections(useJournal('collections'));
   const listSeasonOptions = useSeasonOptions(scope.collectionId);
 
   return (
     <View style={styles.bar}>
       <ChipRow>
-        <LazyFilterChip
+        <FilterChip
           label="Season"
           allLabel="All time"
           selectedLabel={scope.season ?? 'All time'}
           listOptions={listSeasonOptions}
-          value={scope.season ?? null}
-          onChange={season => onChange({ ...scope, season: season ?? undefined })}
+          value={scope.season}
+          onChange={season => onChange({ ...scope, season })}
         />
-        <FilterChip
-          label="Collection"
-          allLabel="All collections"
-          options={collections.map(({ id, name }) => ({ value: id, label: name }))}
-          value={scope.collectionId ?? null}
-          onChange={collectionId => onChange({ ...scope, collectionId: collectionId ?? undefined })}
+        <CollectionFilterChip
+          value={scope.collectionId}
+          onChange={collectionId => onChange({ ...scope, collectionId })}
         />
       </ChipRow>
     </View>

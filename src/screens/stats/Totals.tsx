@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StatCard } from '@/components/StatCard';
 import type { Stats } from '@/domain/stats/calculateStats';
+import { formatNumber } from '@/domain/text';
 import { spacing } from '@/theme';
 
 interface TotalsProps {
@@ -16,14 +17,14 @@ export function Totals({ stats, onOpenHistory }: TotalsProps): ReactElement {
   return (
     <View style={styles.row}>
       <StatCard
-        value={gameCount.toLocaleString('en')}
+        value={formatNumber(gameCount)}
         label={gameCount === 1 ? 'Game' : 'Games'}
         tilt="left"
         onPress={onOpenHistory}
         style={styles.note}
       />
       <StatCard
-        value={venueCount.toLocaleString('en')}
+        value={formatNumber(venueCount)}
         label={venueCount === 1 ? 'Venue' : 'Venues'}
         tone="green"
         tilt="right"
@@ -31,7 +32,7 @@ export function Totals({ stats, onOpenHistory }: TotalsProps): ReactElement {
       />
       {countryCount > 0 && (
         <StatCard
-          value={String(countryCount)}
+          value={formatNumber(countryCount)}
           label={countryCount === 1 ? 'Country' : 'Countries'}
           tilt="left"
           style={styles.note}
