@@ -84,6 +84,15 @@ const PROPERTIES_MISSING_FROM_HERMES = [
   ),
 ].map(restriction => ({ ...restriction, message: 'It does not exist on a phone.' }));
 
+/** Tests and the preview read these aria props, but React Native does not pass them to a phone. */
+const IGNORED_ARIA_PROPS = {
+  selector: [
+    'JSXOpeningElement[name.name=/^(ActivityIndicator|FlashList|FlatList|Image|SafeAreaView|ScrollView|Svg|Switch)$/] > JSXAttribute[name.name=/^aria-/]',
+    'JSXAttribute[name.name="aria-modal"]',
+  ].join(', '),
+  message: 'A phone ignores this prop here; use its accessibility* equivalent.',
+};
+
 function restrictPackages(patterns) {
   return {
     '@typescript-eslint/no-restricted-imports': ['error', { paths: LUCIDE_BARRELS, patterns }],
@@ -128,6 +137,7 @@ module.exports = {
       rules: {
         'no-restricted-globals': ['error', 'Buffer', 'document', 'localStorage'],
         'no-restricted-properties': ['error', ...PROPERTIES_MISSING_FROM_HERMES],
+        'no-restricted-syntax': ['error', IGNORED_ARIA_PROPS],
       },
     },
     {
