@@ -6,7 +6,12 @@ import { createRandomId } from '@/domain/ids';
 import { createTemporaryDirectory } from '../../dev/fakes/temporaryDirectories';
 import { DirectoryBlobStore } from '../../dev/functions/DirectoryBlobStore';
 import { FirestoreBlobStore } from '../../functions/src/media/FirestoreBlobStore';
-import { buildPhotoDocument, buildTombstone, markDeleted } from '../support/documentFactories';
+import {
+  buildGameDocument,
+  buildPhotoDocument,
+  buildTombstone,
+  markDeleted,
+} from '../support/documentFactories';
 import { adminFirestore, seedRecord } from '../support/emulators/adminFirestore';
 import { createCollection, createSharedCollection } from '../support/emulators/sharedCollections';
 import { FUNCTIONS_URL, signInTestClients } from '../support/emulators/TestClient';
@@ -53,6 +58,38 @@ describe('the media function', () => {
 
     expect(await getStatus(editor, 'PUT', 'original', Buffer.from('replacement'))).toBe(200);
     expect((await owner.requestMedia('GET', collectionId, 'original')).body).toEqual(IMAGE);
+  });
+
+  describe("an editor's upload of the image of the owner's photo", () => {
+    async function seedOwnerPhoto(gameCreator) {
+      const game = buildGameDocument(collectionId, gameCreator.userId);
+      await seedRecord(collectionId, 'game', game);
+      return seedRecord(collectionId, 'photo', buildPhotoDocument(game.id, owner.userId));
+    }
+
+    it.each(['full', 'thumbnail'])(
+      "is refused for a %s image in the owner's game",
+      async variant => {
+        const mediaId = getMediaId((await seedOwnerPhoto(owner)).id, variant);
+
+        expect(await getStatus(editor, 'PUT', mediaId, IMAGE)).toBe(403);
+        expect(await getStatus(owner, 'GET', mediaId)).toBe(404);
+        expect(await getStatus(owner, 'PUT', mediaId, IMAGE)).toBe(200);
+      },
+    );
+
+    it("is accepted in the editor's game", async () => {
+      const photo = await seedOwnerPhoto(editor);
+
+      expect(await getStatus(editor, 'PUT', photo.id, IMAGE)).toBe(200);
+    });
+
+    it('is refused once the photo is purged', async () => {
+      const photo = await seedOwnerPhoto(editor);
+      await seedRecord(collectionId, 'photo', buildTombstone(markDeleted('photo', photo)));
+
+      expect(await getStatus(editor, 'PUT', photo.id, IMAGE)).toBe(403);
+    });
   });
 
   it('does not serve an image through another collection', async () => {

@@ -1,10 +1,12 @@
 import { parseDocument } from '@/domain/cloud/documentSchemas';
 import { getUserSubpath } from '@/domain/cloud/paths';
+import { MS_PER_DAY } from '@/domain/dates';
 import { createRandomId } from '@/domain/ids';
 
 import { notifyParticipants } from '../../functions/src/notifications/notifyParticipants';
 import {
   buildDeviceDocument,
+  buildGameDocument,
   buildPhotoDocument,
   buildTombstone,
   markDeleted,
@@ -13,23 +15,29 @@ import { adminFirestore, getRecordPath, seedRecord } from '../support/emulators/
 import { createSharedCollection, removeParticipant } from '../support/emulators/sharedCollections';
 import { signInTestClients } from '../support/emulators/TestClient';
 
-let owner, editor, viewer, collectionId;
+let owner, editor, viewer, collectionId, game;
 
 function registerDevice(client, deviceId, overrides = {}) {
   const path = `${getUserSubpath(client.userId, 'device')}/${deviceId}`;
   return client.writeDocument(path, buildDeviceDocument({ pushToken: deviceId, ...overrides }));
 }
 
+function seedGame(id) {
+  return seedRecord(collectionId, 'game', buildGameDocument(collectionId, editor.userId, { id }));
+}
+
 beforeEach(async () => {
   [owner, editor, viewer] = await signInTestClients(3);
   collectionId = await createSharedCollection(owner, { editor, viewer });
+  game = await seedGame('game');
   await Promise.all([owner, editor, viewer].map(client => registerDevice(client, 'phone')));
 });
 
-function buildBatch(photoCount, gameId = 'game') {
+function buildBatch(photoCount, { gameId = 'game', ageMs = 0 } = {}) {
   const uploadBatchId = createRandomId();
+  const createdAt = new Date(Date.now() - ageMs).toISOString();
   return Array.from({ length: photoCount }, () =>
-    buildPhotoDocument(gameId, editor.userId, { uploadBatchId }),
+    buildPhotoDocument(gameId, editor.userId, { uploadBatchId, createdAt }),
   );
 }
 
@@ -52,7 +60,7 @@ describe('notifyParticipants', () => {
     return sendMessage.mock.calls.map(([recipient]) => recipient.userId).sort();
   }
 
-  it('sends each member but the adder one message for 40 photos, some delivered twice', async () => {
+  it('sends each member but the creator one message for 40 photos, some delivered twice', async () => {
     const photos = buildBatch(40);
 
     await Promise.all([...photos, ...photos.slice(0, 5)].map(deliverEvent));
@@ -93,6 +101,26 @@ describe('notifyParticipants', () => {
     await deliverEvent(changePhoto(buildBatch(1)[0]));
 
     expect(sendMessage).not.toHaveBeenCalled();
+  });
+
+  it('ignores a photo whose game was deleted before its upload', async () => {
+    await seedRecord(collectionId, 'game', markDeleted('game', game));
+
+    await deliverEvent(buildBatch(1)[0]);
+
+    expect(sendMessage).not.toHaveBeenCalled();
+  });
+
+  it('does not tell a participant of a photo that was added before they were invited', async () => {
+    await deliverEvent(buildBatch(1, { ageMs: MS_PER_DAY })[0]);
+
+    expect(getRecipientIds()).toEqual([owner.userId]);
+  });
+
+  it('tells a new participant of a photo from a device whose clock is 30 minutes slow', async () => {
+    await deliverEvent(buildBatch(1, { ageMs: 30 * 60 * 1000 })[0]);
+
+    expect(getRecipientIds()).toContain(viewer.userId);
   });
 
   it('sends on a retry a message whose sending failed', async () => {
@@ -142,12 +170,13 @@ describe('the photo trigger with FirestorePushSender', () => {
   });
 
   it('ignores a photo that is uploaded again over its tombstone', async () => {
-    const [restoredPhoto] = buildBatch(1, 'restored-game');
+    await seedGame('later-game');
+    const [restoredPhoto] = buildBatch(1);
     await seedRecord(collectionId, 'photo', { ...restoredPhoto, uploadBatchId: null });
     await seedRecord(collectionId, 'photo', buildTombstone(markDeleted('photo', restoredPhoto)));
 
     await uploadPhoto(restoredPhoto);
-    await uploadPhoto(buildBatch(1, 'later-game')[0]);
+    await uploadPhoto(buildBatch(1, { gameId: 'later-game' })[0]);
 
     expect(await waitForMessages(owner, 'later-game')).toMatchObject([{ gameId: 'later-game' }]);
   });

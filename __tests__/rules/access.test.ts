@@ -1,4 +1,4 @@
-import { where } from 'firebase/firestore/lite';
+import { collectionGroup, getDocs, where } from 'firebase/firestore/lite';
 
 import {
   COLLECTIONS_PATH,
@@ -10,6 +10,7 @@ import {
 import { createRandomId } from '@/domain/ids';
 
 import { createTestCredential } from '../../dev/testIdentities';
+import { createFunctions } from '../../functions/src/createFunctions';
 import {
   buildCollectionDocument,
   buildGameDocument,
@@ -26,6 +27,7 @@ import {
 import {
   acceptInvitation,
   addParticipant,
+  createCollection,
   createInvitation,
   createSharedCollection,
   removeParticipant,
@@ -41,27 +43,39 @@ const EVERYONE = [...SIGNED_IN, 'signedOut'];
 const NOBODY = [];
 const IMAGE = Buffer.from('image');
 
-let clients, owner, collectionId;
+const FIRESTORE_OUTCOMES = {
+  allowed: 'allowed',
+  refused: 'permission-denied',
+  signedOut: 'permission-denied',
+};
+const MEDIA_OUTCOMES = { allowed: 200, refused: 403, signedOut: 401 };
+const CALLABLE_OUTCOMES = { allowed: 'allowed', refused: 'notAllowed', signedOut: 'signedOut' };
 
-/** Resolves to the id of a collection in which each of `clients` is what its name says. */
-async function createCollectionWithEveryRole() {
-  const id = await createSharedCollection(owner, {
-    editor: clients.editor,
-    viewer: clients.viewer,
-  });
-  await addParticipant(owner, id, clients.removed, 'editor');
-  await removeParticipant(owner, id, clients.removed.userId);
-  const { token } = await createInvitation(owner, id, 'editor');
-  await clients.invited.callFunction('getInvitation', { token });
+let clients, owner, collectionId, privateCollectionId;
+
+/** Resolves to a client for each of `EVERYONE`, by name. */
+async function createClients() {
+  const signedInClients = await signInTestClients(SIGNED_IN.length);
+  const entries = SIGNED_IN.map((name, index) => [name, signedInClients[index]]);
+  return { ...Object.fromEntries(entries), signedOut: new TestClient() };
+}
+
+/** Resolves to the id of a collection in which each of `callers` is what its name says. */
+async function createCollectionWithEveryRole(callers = clients) {
+  const { editor, viewer, removed, invited } = callers;
+  const id = await createSharedCollection(callers.owner, { editor, viewer });
+  await addParticipant(callers.owner, id, removed, 'editor');
+  await removeParticipant(callers.owner, id, removed.userId);
+  const { token } = await createInvitation(callers.owner, id, 'editor');
+  await invited.callFunction('getInvitation', { token });
   return id;
 }
 
 beforeAll(async () => {
-  const signedInClients = await signInTestClients(SIGNED_IN.length);
-  clients = Object.fromEntries(SIGNED_IN.map((name, index) => [name, signedInClients[index]]));
-  clients.signedOut = new TestClient();
+  clients = await createClients();
   owner = clients.owner;
   collectionId = await createCollectionWithEveryRole();
+  privateCollectionId = await createCollection(owner);
 });
 
 /** Sends the request as each caller in turn. The owner is last, as their request may end access. */
@@ -71,7 +85,7 @@ async function expectAccess(sendRequest, allowedCallers, { allowed, refused, sig
   for (const caller of EVERYONE.toReversed()) {
     const refusal = caller === 'signedOut' ? signedOut : refused;
     expected[caller] = allowedCallers.includes(caller) ? allowed : refusal;
-    actual[caller] = await sendRequest(clients[caller]);
+    actual[caller] = await sendRequest(clients[caller], caller);
   }
   expect(actual).toEqual(expected);
 }
@@ -84,12 +98,12 @@ function buildRecord(kind, createdBy, overrides = {}) {
 
 describe('Firestore', () => {
   const RECORD_PATHS = ['game', 'photo'].flatMap(kind =>
-    SIGNED_IN.map(creator => ({
-      name: `a ${kind} whose creator is ${creator}`,
+    WRITERS.map(creator => ({
+      name: `the ${creator}'s ${kind}`,
       getParentPath: () => getCollectionSubpath(collectionId, kind),
       buildDocument: id => buildRecord(kind, clients[creator].userId, { id }),
       readers: MEMBERS,
-      writers: WRITERS.includes(creator) ? [creator] : NOBODY,
+      writers: [creator],
     })),
   );
   const USER_PATHS = ['team', 'league', 'venue', 'attendance', 'device'].map(kind => ({
@@ -119,16 +133,17 @@ describe('Firestore', () => {
     },
     { name: 'a user', getParentPath: () => 'users' },
     { name: 'an invitation token', getParentPath: () => 'invitationTokens' },
+    { name: 'a media blob', getParentPath: () => `media/${collectionId}/blobs` },
     { name: 'a media chunk', getParentPath: () => `media/${collectionId}/blobs/photo/chunks` },
     { name: 'an unknown path', getParentPath: () => `${getCollectionPath(collectionId)}/comments` },
   ];
 
   function expectFirestoreAccess(sendRequest, allowedCallers) {
-    return expectAccess(client => getOutcome(sendRequest(client)), allowedCallers, {
-      allowed: 'allowed',
-      refused: 'permission-denied',
-      signedOut: 'permission-denied',
-    });
+    return expectAccess(
+      client => getOutcome(sendRequest(client)),
+      allowedCallers,
+      FIRESTORE_OUTCOMES,
+    );
   }
 
   describe.each([...RECORD_PATHS, ...USER_PATHS, ...SERVER_PATHS])(
@@ -165,6 +180,39 @@ describe('Firestore', () => {
     },
   );
 
+  describe.each(['game', 'photo'])("the caller's own %s", kind => {
+    it.each([
+      ['created', WRITERS, document => document],
+      ['updated', WRITERS, document => seedRecord(collectionId, kind, document)],
+    ])('can be %s only by %j', (_operation, allowedCallers, prepareDocument) =>
+      expectFirestoreAccess(async client => {
+        const document = await prepareDocument(buildRecord(kind, client.userId));
+        await client.writeDocument(getRecordPath(collectionId, kind, document.id), document);
+      }, allowedCallers),
+    );
+  });
+
+  describe("the owner's other collection", () => {
+    it('can be read only by the owner', () =>
+      expectFirestoreAccess(
+        client => client.readDocument(getCollectionPath(privateCollectionId)),
+        OWNER,
+      ));
+
+    it.each(['game', 'photo', 'participant'])('lists each %s only to the owner', kind =>
+      expectFirestoreAccess(
+        client => client.listDocuments(getCollectionSubpath(privateCollectionId, kind)),
+        OWNER,
+      ),
+    );
+  });
+
+  it.each(['games', 'photos', 'participants', 'teams'])(
+    'refuses everyone a collection group query of %s',
+    groupId =>
+      expectFirestoreAccess(client => getDocs(collectionGroup(client.firestore, groupId)), NOBODY),
+  );
+
   describe('a collection', () => {
     function createForOwner(client) {
       const document = buildCollectionDocument(owner.userId);
@@ -199,21 +247,30 @@ describe('Firestore', () => {
 });
 
 describe('the media function', () => {
+  async function expectMediaAccess(method, targetCollectionId, allowedCallers) {
+    const mediaId = createRandomId();
+    await owner.requestMedia('PUT', targetCollectionId, mediaId, IMAGE);
+    const body = method === 'PUT' ? IMAGE : undefined;
+
+    await expectAccess(
+      async client => (await client.requestMedia(method, targetCollectionId, mediaId, body)).status,
+      allowedCallers,
+      MEDIA_OUTCOMES,
+    );
+  }
+
   it.each([
     ['GET', MEMBERS],
     ['PUT', WRITERS],
     ['DELETE', WRITERS],
-  ])('takes a %s only from %j', async (method, allowedCallers) => {
-    const mediaId = createRandomId();
-    await owner.requestMedia('PUT', collectionId, mediaId, IMAGE);
-    const body = method === 'PUT' ? IMAGE : undefined;
+  ])('takes a %s only from %j', (method, allowedCallers) =>
+    expectMediaAccess(method, collectionId, allowedCallers),
+  );
 
-    await expectAccess(
-      async client => (await client.requestMedia(method, collectionId, mediaId, body)).status,
-      allowedCallers,
-      { allowed: 200, refused: 403, signedOut: 401 },
-    );
-  });
+  it.each(['GET', 'PUT', 'DELETE'])(
+    "takes a %s in the owner's other collection only from the owner",
+    method => expectMediaAccess(method, privateCollectionId, OWNER),
+  );
 });
 
 describe('the callable', () => {
@@ -235,7 +292,7 @@ describe('the callable', () => {
     return { collectionId, records: [{ kind: 'game', document, restoredAt: null }] };
   }
 
-  it.each([
+  const ROLE_CASES = [
     ['createSignInToken', EVERYONE, () => createTestCredential(createRandomId())],
     ['updateRecords', WRITERS, buildUpdateRequest],
     ['purgeRecords', WRITERS, buildPurgeRequest],
@@ -248,33 +305,69 @@ describe('the callable', () => {
     [
       'setParticipantRole',
       OWNER,
-      async () => ({ ...(await buildInvitationReference()), role: 'editor' }),
+      () => ({ collectionId, documentId: clients.viewer.userId, role: 'viewer' }),
     ],
     ['removeParticipant', OWNER, buildInvitationReference],
-  ])('%s answers only %j', async (name, allowedCallers, buildRequest) => {
-    const request = await buildRequest();
-
-    await expectAccess(client => getOutcome(client.callFunction(name, request)), allowedCallers, {
-      allowed: 'allowed',
-      refused: 'notAllowed',
-      signedOut: 'signedOut',
-    });
-  });
-
-  it.each([
+  ];
+  const TOKEN_CASES = [
     ['getInvitation', (client, token) => client.callFunction('getInvitation', { token })],
     ['acceptInvitation', acceptInvitation],
-  ])(
+  ];
+
+  it.each(ROLE_CASES)('%s answers only %j', async (name, allowedCallers, buildRequest) => {
+    const request = await buildRequest();
+
+    await expectAccess(
+      client => getOutcome(client.callFunction(name, request)),
+      allowedCallers,
+      CALLABLE_OUTCOMES,
+    );
+  });
+
+  it.each(TOKEN_CASES)(
     '%s answers only a signed-in holder of the token who has no role',
     async (_name, sendRequest) => {
-      const invitingId = await createCollectionWithEveryRole();
+      const targetCollectionId = await createCollectionWithEveryRole();
 
       await expectAccess(
         async client =>
-          getOutcome(sendRequest(client, (await createInvitation(owner, invitingId)).token)),
+          getOutcome(
+            sendRequest(client, (await createInvitation(owner, targetCollectionId)).token),
+          ),
         NON_MEMBERS,
-        { allowed: 'allowed', refused: 'alreadyParticipant', signedOut: 'signedOut' },
+        { ...CALLABLE_OUTCOMES, refused: 'alreadyParticipant' },
       );
     },
   );
+
+  it('removeParticipant removes a viewer only for the owner or that viewer', async () => {
+    const targetCollectionId = await createCollectionWithEveryRole();
+
+    await expectAccess(
+      client => getOutcome(removeParticipant(client, targetCollectionId, clients.viewer.userId)),
+      ['owner', 'viewer'],
+      CALLABLE_OUTCOMES,
+    );
+  });
+
+  it('deleteAccount answers only a signed-in caller', async () => {
+    const temporaryClients = await createClients();
+    await createCollectionWithEveryRole(temporaryClients);
+
+    await expectAccess(
+      (_client, caller) =>
+        getOutcome(temporaryClients[caller].callFunction('deleteAccount', { credential: null })),
+      SIGNED_IN,
+      CALLABLE_OUTCOMES,
+    );
+  });
+
+  it('table has a case for every callable that is deployed', () => {
+    const { invite, media, notifyPhotoAdded, ...callables } = createFunctions({
+      tokenRevokerSecrets: [],
+    });
+    const testedNames = [...ROLE_CASES, ...TOKEN_CASES].map(([name]) => name);
+
+    expect([...testedNames, 'deleteAccount'].sort()).toEqual(Object.keys(callables).sort());
+  });
 });

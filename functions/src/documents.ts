@@ -1,6 +1,12 @@
-import { FieldValue, Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase-admin/firestore';
 
 import type { DocumentKind, ServerDocument } from '@/domain/cloud/documents';
+import { getCollectionSubpath, type CollectionRecordKind } from '@/domain/cloud/paths';
 import { MS_PER_DAY } from '@/domain/dates';
 
 const ALREADY_EXISTS_GRPC_CODE = 6;
@@ -19,6 +25,17 @@ export function findDocument<Kind extends DocumentKind>(
   snapshot: DocumentSnapshot,
 ): ServerDocument<Kind> | null {
   return snapshot.exists ? getDocument<Kind>(snapshot) : null;
+}
+
+/** Reads a game or photo outside a transaction. Resolves to null if it does not exist. */
+export async function readRecordDocument<Kind extends CollectionRecordKind>(
+  firestore: Firestore,
+  collectionId: string,
+  kind: Kind,
+  id: string,
+): Promise<ServerDocument<Kind> | null> {
+  const records = firestore.collection(getCollectionSubpath(collectionId, kind));
+  return findDocument<Kind>(await records.doc(id).get());
 }
 
 /** Adds the `syncedAt` by which devices find the change. */

@@ -1,6 +1,7 @@
 import type { ServerResponse } from 'node:http';
 
 import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/https';
 
 import { isTombstone } from '@/domain/cloud/documents';
@@ -11,12 +12,11 @@ import {
   MEDIA_CONTENT_TYPE,
   MEDIA_STATUS,
 } from '@/domain/cloud/media';
-import { getCollectionSubpath } from '@/domain/cloud/paths';
 import { idSchema } from '@/domain/fieldSchemas';
 
 import { canChangeDeletion, findAccess, WRITER_ROLES, type Access } from '../access';
 import type { BlobKey, BlobStore, Dependencies } from '../dependencies';
-import { findDocument } from '../documents';
+import { readRecordDocument } from '../documents';
 
 interface MediaResponse {
   status: number;
@@ -43,8 +43,25 @@ async function readImage(blobStore: BlobStore, key: BlobKey): Promise<MediaRespo
     : { status: MEDIA_STATUS.notFound, body: `No image has id ${key.mediaId}.` };
 }
 
+/**
+ * An editor supplies another user's image only for their own game, whose restore uploads all its
+ * images. Otherwise they could put any picture under the name of a user whose image is missing.
+ */
+async function canStoreImage(firestore: Firestore, access: Access, key: BlobKey): Promise<boolean> {
+  const { collectionId, mediaId } = key;
+  const photo = await readRecordDocument(firestore, collectionId, 'photo', getPhotoId(mediaId));
+  if (!photo || canChangeDeletion(access, photo)) {
+    return true;
+  }
+  if (isTombstone(photo)) {
+    return false;
+  }
+  const game = await readRecordDocument(firestore, collectionId, 'game', photo.gameId);
+  return game?.createdBy === access.userId;
+}
+
 async function storeImage(
-  blobStore: BlobStore,
+  { firestore, blobStore }: Dependencies,
   access: Access,
   key: BlobKey,
   bytes: Buffer | undefined,
@@ -64,6 +81,9 @@ async function storeImage(
       body: `The image has ${bytes.length} bytes; the limit is ${MAX_MEDIA_MEGABYTE_COUNT} MB.`,
     };
   }
+  if (!(await canStoreImage(firestore, access, key))) {
+    return { status: MEDIA_STATUS.notAllowed, body: `Image ${key.mediaId} is another user's.` };
+  }
   await blobStore.createBlob(key, bytes);
   return { status: MEDIA_STATUS.ok };
 }
@@ -74,8 +94,8 @@ async function removeImage(
   access: Access,
   key: BlobKey,
 ): Promise<MediaResponse> {
-  const photos = firestore.collection(getCollectionSubpath(key.collectionId, 'photo'));
-  const photo = findDocument<'photo'>(await photos.doc(getPhotoId(key.mediaId)).get());
+  const { collectionId, mediaId } = key;
+  const photo = await readRecordDocument(firestore, collectionId, 'photo', getPhotoId(mediaId));
   if (photo && !canChangeDeletion(access, photo)) {
     return { status: MEDIA_STATUS.notAllowed, body: `Another user added photo ${photo.id}.` };
   }
@@ -110,7 +130,7 @@ async function handleRequest(dependencies: Dependencies, request: Request): Prom
     case 'GET':
       return readImage(blobStore, key);
     case 'PUT':
-      return storeImage(blobStore, access, key, request.rawBody);
+      return storeImage(dependencies, access, key, request.rawBody);
     case 'DELETE':
       return removeImage(dependencies, access, key);
     default:

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { PhotoDocument, PushMessage } from '@/domain/cloud/documents';
+import type { ParticipantDocument, PhotoDocument, PushMessage } from '@/domain/cloud/documents';
 import {
   getCollectionPath,
   getCollectionSubpath,
@@ -10,9 +10,27 @@ import {
 import { deriveId } from '@/domain/ids';
 
 import type { Dependencies } from '../dependencies';
-import { createExpiryTimestamp, findDocument, getDocument, settleCreation } from '../documents';
+import {
+  createExpiryTimestamp,
+  findDocument,
+  getDocument,
+  readRecordDocument,
+  settleCreation,
+} from '../documents';
 
 type NotificationDependencies = Pick<Dependencies, 'firestore' | 'pushSender'>;
+
+/** A device dates a photo and the server dates an invitation. */
+const CLOCK_SKEW_TOLERANCE_MS = 60 * 60 * 1000;
+
+/** A journal can still be uploading years of photos when someone joins. Those are not additions. */
+function isRecipient(participant: ParticipantDocument, photo: PhotoDocument): boolean {
+  return (
+    participant.status === 'active' &&
+    participant.userId !== photo.createdBy &&
+    Date.parse(photo.createdAt) >= Date.parse(participant.invitedAt) - CLOCK_SKEW_TOLERANCE_MS
+  );
+}
 
 async function readPushTokens(firestore: Firestore, userId: string): Promise<string[]> {
   const devices = await firestore.collection(getUserSubpath(userId, 'device')).get();
@@ -63,6 +81,11 @@ export async function notifyParticipants(
   if (!collection?.isShared) {
     return;
   }
+  // A photo that was deleted with its game before it uploaded has no deletion of its own.
+  const game = await readRecordDocument(firestore, collectionId, 'game', photo.gameId);
+  if (game?.deletedAt !== null) {
+    return;
+  }
   const { docs } = await firestore
     .collection(getCollectionSubpath(collectionId, 'participant'))
     .get();
@@ -76,7 +99,7 @@ export async function notifyParticipants(
     body: `${creator?.displayLabel ?? 'Someone'} added photos to ${collection.name}.`,
   };
   const recipientIds = participants
-    .filter(({ status, userId }) => status === 'active' && userId !== photo.createdBy)
+    .filter(participant => isRecipient(participant, photo))
     .flatMap(({ userId }) => userId ?? []);
   await Promise.all(recipientIds.map(userId => sendMessageOnce(dependencies, userId, message)));
 }
