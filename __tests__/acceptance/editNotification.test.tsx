@@ -11,9 +11,6 @@ import {
 import { startSharedCollection } from '../support/emulators/TestDevice';
 import { readDocuments } from '../support/emulators/unrestrictedFirestore';
 
-/** The emulator runs the triggers of every test file through one queue. */
-const TRIGGER_TIMEOUT_MS = 60_000;
-
 it('notifies the owner, naming the collection, when an editor adds a photo', async () => {
   const { owner, participant: editor, collectionId } = await startSharedCollection('editor');
   await owner.logGame({ collectionId, notes: 'Derby day' });
@@ -39,9 +36,8 @@ it('notifies the owner, naming the collection, when an editor adds a photo', asy
   await renderDeviceApp(owner);
   const { localNotifications } = owner.services;
   const expectedNotification = { title: 'Family', body: 'Sam added photos to Family.' };
-  await waitFor(
-    () => expect(localNotifications.shownNotifications).toMatchObject([expectedNotification]),
-    { timeout: TRIGGER_TIMEOUT_MS },
+  await waitFor(() =>
+    expect(localNotifications.shownNotifications).toMatchObject([expectedNotification]),
   );
 
   await act(async () =>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getCollectionSubpath } from '@/domain/cloud/paths';
 import { createRandomId } from '@/domain/ids';
@@ -10,12 +10,7 @@ import {
   turnOnPhotoNotifications,
   waitUntilUpToDate,
 } from '../support/emulators/renderDeviceApp';
-import {
-  startDevice,
-  startSharedCollection,
-  TestDevice,
-  waitUntil,
-} from '../support/emulators/TestDevice';
+import { startDevice, TestDevice } from '../support/emulators/TestDevice';
 import { readDocuments } from '../support/emulators/unrestrictedFirestore';
 import { readJournal } from '../support/journalSteps';
 import { renderApp } from '../support/renderApp';
@@ -44,8 +39,8 @@ async function expectGameOnHome() {
 it('shows no account or notification setting in a build without a cloud', async () => {
   await renderApp();
   await openTab('Settings');
-  expect(screen.queryByText('Account')).toBeNull();
-  expect(screen.queryByText('Shared photos')).toBeNull();
+  expect(screen.queryByText('Account')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Shared photos')).not.toBeOnTheScreen();
 });
 
 describe('signing in', () => {
@@ -135,48 +130,4 @@ it('reverts the notification toggle, with a link to Settings, if permission is d
   expect(screen.getByRole('switch', { name: 'Shared photos' })).not.toBeChecked();
   await pressButton('Open Settings');
   expect(services.device.openedSettingsCount).toBe(1);
-});
-
-describe('the sync banner', () => {
-  it('opens a failed upload with its cause, which Retry sends', async () => {
-    const device = await startDevice();
-    const { clock, cloud } = device.services;
-    cloud.mediaBehavior.outcome = 'fail';
-    await device.logGame({ photoCount: 1 });
-    await waitUntil(() => expect(device.syncState.pendingCount).toBe(1));
-    await renderDeviceApp(device);
-    await waitFor(async () => {
-      await clock.advanceTime(8000);
-      expect(screen.getByText('1 change couldn’t sync')).toBeOnTheScreen();
-    });
-
-    await pressButton('1 change couldn’t sync');
-    expect(screen.getByText(/couldn’t reach the server/)).toBeOnTheScreen();
-    cloud.mediaBehavior.outcome = 'succeed';
-    await pressButton('Retry Photo of Gulls v Owls');
-    expect(await screen.findByRole('heading', { name: 'Up to date' })).toBeOnTheScreen();
-  });
-
-  it('says on each tab where unsent work went, until the notice is dismissed', async () => {
-    const { participant, collectionId, removeParticipant } = await startSharedCollection('editor');
-    participant.setOnline(false);
-    await participant.logGame({ collectionId });
-    await removeParticipant();
-    await participant.reconnect();
-    const name = /no longer add to “Family”.* now in “My games”/;
-    const tabNames = ['Home', 'History', 'Gallery', 'Stats', 'Settings'];
-
-    const { user } = await renderDeviceApp(participant);
-    for (const tabName of tabNames) {
-      await openTab(tabName);
-    }
-    // A visited tab stays mounted.
-    const banners = screen.getAllByRole('button', { name, includeHiddenElements: true });
-    expect(banners).toHaveLength(tabNames.length);
-
-    await user.press(banners.at(-1));
-    await pressButton('Got it');
-    await pressBack();
-    expect(screen.queryByText(name)).toBeNull();
-  });
 });

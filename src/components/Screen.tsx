@@ -35,7 +35,7 @@ export function Screen({ title, headerAction, children }: ScreenProps): ReactEle
           {headerAction}
         </View>
       )}
-      {isTab && <SyncBanner />}
+      {hasTitle && isTab && <SyncBanner />}
       {children}
     </View>
   );

@@ -1,8 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../createTestServices';
 import { openTab, pressButton } from '../editorSteps';
 import { renderApp } from '../renderApp';
+
+// The Functions emulator starts a process at a function's first call, and runs the calls and
+// triggers of every test file through one queue.
+configure({ asyncUtilTimeout: 60_000 });
 
 // The emulators update the stores at any moment, so React must not warn of updates outside `act`.
 beforeEach(() => {
