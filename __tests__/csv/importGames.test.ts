@@ -1,5 +1,7 @@
 import { parseGamesCsv } from '@/csv/parseGamesCsv';
 import { formatScoreLine } from '@/domain/gameText';
+import { mergeCatalogRecords } from '@/storage/mergeCatalogRecords';
+import { updateCatalogRecord } from '@/storage/updateCatalogRecord';
 import { createCsvActions } from '@/stores/csvActions';
 
 import {
@@ -19,6 +21,7 @@ import {
   buildTeam,
   buildVenue,
   GULLS,
+  OWLS,
 } from '../support/recordFactories';
 
 const SINGLE_GAME = 'Date,Home,Away,Score\n2026-05-30,Gulls,Owls,5-2';
@@ -65,6 +68,37 @@ describe('duplicates', () => {
     const device = await createDevice({ game: [buildGame({ homeScore: 3, awayScore: 7 })] });
     await importContent(device, DOUBLEHEADER);
     expect(listScoreLines(device).sort()).toEqual(['Gulls 3–7 Owls', 'Gulls 5–2 Owls']);
+  });
+
+  it.each([
+    ['the home team', [GULLS]],
+    ['the away team', [OWLS]],
+    ['both teams', [GULLS, OWLS]],
+  ])('recognizes a game after a rename of %s', async (_, teams) => {
+    const device = await createDevice();
+    await importContent(device, SINGLE_GAME);
+    await device.storage.repository.runTransaction(transaction =>
+      teams.forEach(team =>
+        updateCatalogRecord(transaction, 'team', team, { name: `${team.name} FC` }),
+      ),
+    );
+    expect(await importContent(device, DOUBLEHEADER)).toEqual({ addedCount: 1, duplicateCount: 1 });
+  });
+
+  it('recognizes a game after its team was merged into another', async () => {
+    const target = buildTeam('Harbor Gulls');
+    const device = await createDevice({ team: [target] });
+    await importContent(device, SINGLE_GAME);
+    await device.storage.repository.runTransaction(transaction =>
+      mergeCatalogRecords(transaction, 'team', GULLS, target),
+    );
+    expect((await importContent(device, SINGLE_GAME)).addedCount).toBe(0);
+  });
+
+  it('adds a game with the same date and score against another opponent', async () => {
+    const device = await createDevice();
+    await importContent(device, SINGLE_GAME);
+    expect((await importContent(device, SINGLE_GAME.replace('Owls', 'Elk'))).addedCount).toBe(1);
   });
 
   it('imports a game again after its deletion', async () => {

@@ -1,6 +1,6 @@
 import { parseCombinedScore, parseSideScores } from '@/csv/parseScoreCells';
 
-const TEAM_NAMES = { homeName: 'Dune City Terns', awayName: 'Canal City 76ers' };
+const TEAM_NAMES = { homeName: 'Dune City Terns', awayName: 'Canal City 76ers', ownSide: null };
 
 function summarizeValues(values) {
   return [
@@ -21,12 +21,22 @@ describe('parseCombinedScore', () => {
     },
   );
 
-  it.each(['(aet)', 'a.e.t.', 'OT', '(2OT)', 'SO', '(11)', 'F/10', 'n.V.', '(1:0)', '(HT 0-0)'])(
-    'keeps the score and notes the suffix %s',
-    suffix => {
-      expect(parseCell(`2-1 ${suffix}`)).toEqual(['2-1', '-', suffix]);
-    },
-  );
+  it.each([
+    '(aet)',
+    'a.e.t.',
+    'OT',
+    '(2OT)',
+    'SO',
+    '(11)',
+    'F/10',
+    'n.V.',
+    '(1:0)',
+    '(1:0, 0:1, 1:0)',
+    'a.p.',
+    '(HT 0-0)',
+  ])('keeps the score and notes the suffix %s', suffix => {
+    expect(parseCell(`2-1 ${suffix}`)).toEqual(['2-1', '-', suffix]);
+  });
 
   it.each([
     '1-1 (4-3 pens)',
@@ -34,10 +44,15 @@ describe('parseCombinedScore', () => {
     '1-1 (p 4-3)',
     '1-1 (4-3p)',
     '1:1 (4:3 i.E.)',
+    '1-1 (4-3 t.a.b.)',
     '(4) 1–1 (3)',
     '76ers L 1-1 (3-4 pens)',
   ])('reads the shoot-out in %s', cell => {
     expect(parseCell(cell)).toEqual(['1-1', '4-3', '']);
+  });
+
+  it('reads a score that a spreadsheet saved as a duration', () => {
+    expect(parseCell('28:25:00')).toEqual(['28-25', '-', '']);
   });
 
   it('keeps a draw whose shoot-out is described in words', () => {

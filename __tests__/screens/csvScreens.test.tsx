@@ -1,8 +1,13 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildCsvText } from '../support/csvSteps';
-import { openSetting, openTab, pressBack, pressButton } from '../support/editorSteps';
-import { buildCollection, buildGame, buildParticipant } from '../support/recordFactories';
+import { chooseRecord, openSetting, openTab, pressBack, pressButton } from '../support/editorSteps';
+import {
+  buildCollection,
+  buildGame,
+  buildParticipant,
+  buildTeam,
+} from '../support/recordFactories';
 import { renderSeededApp } from '../support/renderSeededApp';
 import { pressDialogButton } from '../support/systemDialogs';
 import { openStorage } from '../support/testStorage';
@@ -71,7 +76,7 @@ describe('import', () => {
     await chooseColumn('Score', 'Tulos');
     expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
     await pressRadio('Month first');
-    await pressRadio('Away first');
+    await pressRadio('Away');
     await pressButton('Continue');
     await screen.findByRole('button', { name: 'Import 1 game' });
     await pressBack();
@@ -82,6 +87,30 @@ describe('import', () => {
     expect((await readJournal(services)).activeGames).toMatchObject([
       { date: '2022-03-04', homeScore: 1, awayScore: 2 },
     ]);
+  });
+
+  it('asks whose log it is and whose score is first, and gives opponents that team’s level', async () => {
+    const services = await openFile('Date,Opponent,H/A,Score\n2020-03-07,Mules,A,2-1', {
+      team: [buildTeam('Terns', { level: 'local' })],
+    });
+    await chooseRecord('Your team', 'Terns');
+    await screen.findByText('The sheet has “2-1” for Terns away at Mules.');
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
+    await pressRadio('Your team');
+    await screen.findByText('“2-1” is read as Mules 1, Terns 2.');
+    await pressButton('Continue');
+    await pressButton('Import 1 game');
+
+    await screen.findByText('1 game imported');
+    const { activeGames, teams } = await readJournal(services);
+    expect(activeGames).toMatchObject([{ homeScore: 1, awayScore: 2 }]);
+    expect([...teams.values()].map(team => team.level)).toEqual(['local', 'local']);
+  });
+
+  it('keeps the other columns in the notes on request', async () => {
+    await openFile('Date,Home,Away,Weather\n2020-03-07,Terns,Mules,Sun');
+    fireEvent(await screen.findByRole('switch', { name: /Keep in/ }), 'valueChange', true);
+    expect(await screen.findByText('Weather: Sun')).toBeOnTheScreen();
   });
 
   it('offers nothing to import when the journal has every game', async () => {

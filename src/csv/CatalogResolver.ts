@@ -1,4 +1,4 @@
-import { createLeague, createTeam, createVenue, DEFAULT_TEAM_LEVEL } from '@/domain/catalogRecords';
+import { createLeague, createTeam, createVenue, deriveCatalogId } from '@/domain/catalogRecords';
 import type { Catalog } from '@/domain/journal';
 import type { LongTask } from '@/domain/LongTask';
 import type { League, Team, TeamLevel, Venue } from '@/domain/records';
@@ -19,6 +19,8 @@ interface ResolverOptions {
   isExport: boolean;
   /** The user's answer for each new league, by name. */
   seasonStartMonths: ReadonlyMap<string, number>;
+  /** The level of a new team whose row gives none. */
+  defaultTeamLevel: TeamLevel;
   time: number;
 }
 
@@ -29,6 +31,7 @@ export class CatalogResolver {
   private readonly teams = new NameIndex<Team>();
   private readonly leagues = new NameIndex<League>();
   private readonly venues = new NameIndex<Venue>();
+  private readonly formerNameResults = new Map<Team, boolean>();
 
   private constructor(catalog: Catalog, options: ResolverOptions) {
     this.catalog = catalog;
@@ -61,10 +64,25 @@ export class CatalogResolver {
     return this.teams.getKey(team.name);
   }
 
+  /** Returns whether the games logged under the name of `team` may now have a renamed or merged team. */
+  hasFormerName(team: Team): boolean {
+    let result = this.formerNameResults.get(team);
+    if (result === undefined) {
+      const firstTeam = this.catalog.teams.get(deriveCatalogId('team', team.name, team.level));
+      result =
+        team.isHidden ||
+        (firstTeam !== undefined && this.getTeamKey(firstTeam) !== this.getTeamKey(team));
+      this.formerNameResults.set(team, result);
+    }
+    return result;
+  }
+
   private resolveTeam(name: string, level: TeamLevel | undefined): Team {
     return (
       this.teams.listRecords(name).find(team => level === undefined || team.level === level) ??
-      this.teams.addRecord(createTeam(this.catalog.teams, name, level ?? DEFAULT_TEAM_LEVEL))
+      this.teams.addRecord(
+        createTeam(this.catalog.teams, name, level ?? this.options.defaultTeamLevel),
+      )
     );
   }
 

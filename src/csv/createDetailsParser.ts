@@ -19,10 +19,22 @@ function parseDecimal(cell: string): number {
   return Number(cell.replace(',', '.').replace('−', '-'));
 }
 
+const ATTENDED_MARKERS = ['true', 'yes', 'y', '1', 'x', '✓', '✔', '✅'];
+
+export function isAttendedMarker(cell: string): boolean {
+  return ATTENDED_MARKERS.includes(cell.toLowerCase());
+}
+
 const levelSchema = RECORD_SCHEMAS.team.extract('level');
 
 const DETAIL_PARSERS: [keyof GameDetails, (cell: string) => unknown, Joi.Schema][] = [
-  ['isAttended', String, Joi.boolean().truthy('yes', 'y', '1').falsy('no', 'n', '0')],
+  [
+    'isAttended',
+    String,
+    Joi.boolean()
+      .truthy(...ATTENDED_MARKERS)
+      .falsy('no', 'n', '0'),
+  ],
   ['homeTeamLevel', parseLevel, levelSchema],
   ['awayTeamLevel', parseLevel, levelSchema],
   ['seasonStartMonth', parseDecimal, RECORD_SCHEMAS.league.extract('seasonStartMonth')],

@@ -9,11 +9,14 @@ export interface CsvColumn {
   example: string;
 }
 
-/** Returns the columns that have a header or a value. Yields `fraction` after each row. */
+/**
+ * Returns the columns that have a header or a value, and the first value at each column index.
+ * Yields `fraction` after each row.
+ */
 export function* describeColumns(
   { header, rows }: CsvTable,
   fraction: number,
-): Generator<number, CsvColumn[]> {
+): Generator<number, { columns: CsvColumn[]; examples: string[] }> {
   const names = header?.cells.map(cell => cell.trim()) ?? [];
   const examples = names.map(() => '');
   for (const { cells } of rows) {
@@ -22,11 +25,12 @@ export function* describeColumns(
     }
     yield fraction;
   }
-  return [...examples.keys()]
+  const columns = [...examples.keys()]
     .filter(index => names[index] || examples[index])
     .map(index => ({
       index,
       name: getExcerpt(names[index] || `Column ${index + 1}`),
       example: getExcerpt(examples[index]),
     }));
+  return { columns, examples };
 }

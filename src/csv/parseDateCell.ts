@@ -40,6 +40,8 @@ const ORDINAL_PATTERN = /(\d)(?:st|nd|rd|th|er)\b/g;
 /** A question mark or tilde counts as a word, so an uncertain date matches no format. */
 const WORD_PATTERN = /\d+|[a-z]+|[?~]/g;
 const IGNORED_WORDS = new Set([...WEEKDAY_WORDS, 'the', 'of', 'at', 'de']);
+/** Before a whole date, "mar" is the French, Spanish or Italian Tuesday, not March. */
+const TUESDAY_PATTERN = /^mar (?=\S+ \S+ \S+$)/;
 /** "Aug 9-11" is a range of days, not a day in 2011. */
 const DAY_RANGE_PATTERN = /[a-z]\.? \d\d? ?[-–/&] ?\d\d$/;
 
@@ -70,7 +72,10 @@ export function parseDateCell(cell: string, maxYear: number): DateCandidates {
     .replace(DOTTED_TIME_PATTERN, '$1')
     .replace(ORDINAL_PATTERN, '$1');
   const words = DAY_RANGE_PATTERN.test(text) ? [] : (text.match(WORD_PATTERN) ?? []);
-  const dateText = words.filter(word => !IGNORED_WORDS.has(word)).join(' ');
+  const dateText = words
+    .filter(word => !IGNORED_WORDS.has(word))
+    .join(' ')
+    .replace(TUESDAY_PATTERN, '');
   for (const { pattern, parts, monthFirstParts } of DATE_FORMATS) {
     const values = pattern.exec(dateText)?.slice(1);
     if (values) {

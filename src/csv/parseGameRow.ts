@@ -1,149 +1,157 @@
-import type Joi from 'joi';
-
-import { gameFormSchema, parseScore } from '@/domain/gameFormSchema';
-import type { TeamNames } from '@/domain/gameText';
-import { MAX_CATALOG_NAME_LENGTH, MAX_DATE, MAX_SCORE, MIN_DATE } from '@/domain/limits';
-import type { IsoDate } from '@/domain/records';
+import type { IsoDate, Team } from '@/domain/records';
 import { normalizeWhitespace } from '@/domain/text';
 
-import { cleanCell, getExcerpt, unescapeCell } from './cellText';
-import { COLUMNS, getMappedCell, type ColumnMapping, type CsvField } from './columns';
+import { cleanCell, unescapeCell } from './cellText';
+import { getMappedCell, type ColumnMapping, type CsvField } from './columns';
 import type { DetailsParser } from './createDetailsParser';
-import type { CsvGame, GameDetails, Rejection } from './CsvGame';
-import { parseMatchupCell } from './parseMatchupCell';
+import type { CsvGame, Rejection } from './CsvGame';
+import type { CsvColumn } from './describeColumns';
 import {
+  hasUnnamedResult,
   parseCombinedScore,
+  parseOwnScores,
   parseSideScores,
   removeZeroFraction,
   type ScoreOrder,
   type ScoreValues,
 } from './parseScoreCells';
+import {
+  createRowTeams,
+  parseMatchupCell,
+  parseOpponentCells,
+  type RowTeams,
+  type Side,
+} from './parseTeamCells';
+import { validateGameRow } from './validateGameRow';
 
 export interface RowFormat {
   columnMapping: ColumnMapping;
   scoreOrder: ScoreOrder;
+  /** The team whose games the sheet lists, for rows that do not name it. */
+  ownTeam: Pick<Team, 'name' | 'level'> | undefined;
+  /** The side of the sheet's own team in a row without a marker such as "H" or "@". */
+  unmarkedSide: Side | null;
+  /** Whether a blank "I was there" cell means that the user did not attend. */
+  isUnmarkedGameMissed: boolean;
+  /** The columns whose cells are appended to the notes. */
+  noteColumns: CsvColumn[];
   /** Whether the app wrote the file, in which case its text needs no clean-up. */
   isExport: boolean;
+}
+
+/** A score cell whose winner depends on the file's score order. */
+export interface OrderedScore {
+  text: string;
+  game: CsvGame;
+  /** Whether the row gives a reason to doubt that the home score comes first. */
+  isAmbiguous: boolean;
 }
 
 export interface AcceptedRow {
   game: CsvGame;
   /** Whether a score cell held text from which no score could be read. */
   hasUnreadScore: boolean;
+  /** Whether the row has a result, such as "W", that does not say whose it is. */
+  hasUnnamedResult: boolean;
+  orderedScore: OrderedScore | null;
 }
 
 type CellGetter = (field: CsvField) => string;
-type RowValues = Omit<CsvGame, keyof ScoreValues> & Omit<ScoreValues, 'remark'>;
 
-function readTeamNames(getCell: CellGetter): TeamNames | null {
-  const matchup = getCell('matchup');
-  return matchup === ''
-    ? {
-        homeName: normalizeWhitespace(getCell('homeTeam')),
-        awayName: normalizeWhitespace(getCell('awayTeam')),
-      }
-    : parseMatchupCell(matchup);
-}
-
-function readScores(
+function readTeams(
   getCell: CellGetter,
-  teamNames: TeamNames,
-  scoreOrder: ScoreOrder,
-): ScoreValues {
-  const combinedScore = getCell('score');
-  const scores =
-    combinedScore === ''
-      ? parseSideScores(getCell('homeScore'), getCell('awayScore'))
-      : parseCombinedScore(combinedScore, teamNames, scoreOrder);
-  return {
-    ...scores,
-    homeShootoutScore: removeZeroFraction(getCell('homeShootoutScore')) || scores.homeShootoutScore,
-    awayShootoutScore: removeZeroFraction(getCell('awayShootoutScore')) || scores.awayShootoutScore,
-  };
+  { columnMapping, ownTeam, unmarkedSide }: RowFormat,
+): RowTeams | Rejection {
+  const { homeTeam, awayTeam, opponent } = columnMapping;
+  const ownTeamName = getCell('ownTeam') || (ownTeam?.name ?? '');
+  if (homeTeam !== undefined && awayTeam !== undefined) {
+    return homeTeam < awayTeam
+      ? createRowTeams([getCell('homeTeam'), getCell('awayTeam')], 'home', ownTeamName)
+      : createRowTeams([getCell('awayTeam'), getCell('homeTeam')], 'away', ownTeamName);
+  }
+  return opponent === undefined
+    ? parseMatchupCell(getCell('matchup'), ownTeamName)
+    : parseOpponentCells(getCell('opponent'), getCell('ownSide'), ownTeamName, unmarkedSide);
 }
 
-/** The schema's messages are written to stand beside a form field, so most do not name it. */
-function describeViolation({ path, type, message, context }: Joi.ValidationErrorItem): string {
-  const field = path[0] as CsvField;
-  const label = COLUMNS[field].label.toLowerCase();
-  if (field === 'date') {
-    return `The year must be from ${MIN_DATE.slice(0, 4)} to ${MAX_DATE.slice(0, 4)}.`;
+function readScores(getCell: CellGetter, teams: RowTeams, scoreOrder: ScoreOrder): ScoreValues {
+  if (teams.inlineScore) {
+    return { ...parseCombinedScore(teams.inlineScore, teams, 'homeFirst'), dependsOnOrder: false };
   }
-  if (field.endsWith('Score')) {
-    return `The ${label}, “${getExcerpt(context?.value)}”, isn’t a whole number from 0 to ${MAX_SCORE}.`;
+  const combinedScore = getCell('score') || getCell('winner');
+  if (combinedScore !== '') {
+    return parseCombinedScore(combinedScore, teams, scoreOrder, getCell('winner'));
   }
-  if (path[1] === 'name') {
-    return type === 'string.max'
-      ? `The ${label}’s name is over ${MAX_CATALOG_NAME_LENGTH} characters.`
-      : `The ${label} is missing.`;
-  }
-  return message;
+  return getCell('ownScore') || getCell('opponentScore')
+    ? parseOwnScores(getCell('ownScore'), getCell('opponentScore'), teams.ownSide)
+    : parseSideScores(getCell('homeScore'), getCell('awayScore'));
 }
 
-function hasDistinctLevels({ homeTeamLevel, awayTeamLevel }: GameDetails): boolean {
-  return Boolean(homeTeamLevel && awayTeamLevel && homeTeamLevel !== awayTeamLevel);
-}
-
-function findViolation(values: RowValues): Joi.ValidationErrorItem | undefined {
-  // The schema compares teams by id if they have one. Teams at two levels differ, whatever their names.
-  const [homeId, awayId] = hasDistinctLevels(values) ? ['home', 'away'] : [];
-  return gameFormSchema.validate({
-    ...values,
-    homeTeam: { id: homeId, name: values.homeTeamName },
-    awayTeam: { id: awayId, name: values.awayTeamName },
-    league: values.leagueName === null ? undefined : { name: values.leagueName },
-    venue: values.venueName === null ? undefined : { name: values.venueName },
-  }).error?.details[0];
+function listLabeledCells(cells: readonly string[], columns: CsvColumn[]): string[] {
+  return columns.flatMap(({ index, name }) => {
+    const text = normalizeWhitespace(cleanCell(cells[index] ?? ''));
+    return text === '' ? [] : [`${name}: ${text}`];
+  });
 }
 
 export function parseGameRow(
   cells: readonly string[],
   date: IsoDate,
-  { columnMapping, scoreOrder, isExport }: RowFormat,
+  format: RowFormat,
   parseDetails: DetailsParser,
 ): AcceptedRow | Rejection {
+  const { columnMapping, ownTeam, isExport } = format;
   const getRawCell: CellGetter = field => getMappedCell(cells, columnMapping, field);
-  const getCell: CellGetter = field =>
-    isExport ? unescapeCell(getRawCell(field)).trim() : cleanCell(getRawCell(field));
+  const getCell: CellGetter = field => {
+    const cell = getRawCell(field);
+    return cell && (isExport ? unescapeCell(cell).trim() : cleanCell(cell));
+  };
 
-  const teamNames = readTeamNames(getCell);
-  if (teamNames === null) {
-    const excerpt = getExcerpt(getCell('matchup'));
-    return {
-      cause: `“${excerpt}” doesn’t name two teams, as “Home v Away” or “Away @ Home” does.`,
-    };
+  const teams = readTeams(getCell, format);
+  if ('cause' in teams) {
+    return teams;
   }
   const details = parseDetails(getCell);
   if ('cause' in details) {
     return details;
   }
-  const { remark, ...scores } = readScores(getCell, teamNames, scoreOrder);
+  const scores = readScores(getCell, teams, format.scoreOrder);
   const notes = unescapeCell(getRawCell('notes'));
-  const values: RowValues = {
+  const game = validateGameRow({
     date,
-    homeTeamName: teamNames.homeName,
-    awayTeamName: teamNames.awayName,
-    ...scores,
+    homeTeamName: teams.homeName,
+    awayTeamName: teams.awayName,
+    homeScore: scores.homeScore,
+    awayScore: scores.awayScore,
+    homeShootoutScore: removeZeroFraction(getCell('homeShootoutScore')) || scores.homeShootoutScore,
+    awayShootoutScore: removeZeroFraction(getCell('awayShootoutScore')) || scores.awayShootoutScore,
     leagueName: normalizeWhitespace(getCell('league')) || null,
     venueName: normalizeWhitespace(getCell('venue')) || null,
     seatLabel: getCell('seatLabel'),
-    notes: [isExport ? notes : notes.trim().replace(/\r+\n?/g, '\n'), remark]
+    notes: [
+      isExport ? notes : notes.trim().replace(/\r+\n?/g, '\n'),
+      scores.remark,
+      ...listLabeledCells(cells, format.noteColumns),
+    ]
       .filter(Boolean)
       .join('\n'),
+    ...(ownTeam?.name === teams.homeName && { homeTeamLevel: ownTeam.level }),
+    ...(ownTeam?.name === teams.awayName && { awayTeamLevel: ownTeam.level }),
+    ...(format.isUnmarkedGameMissed && { isAttended: false }),
     ...details,
-  };
-  const violation = findViolation(values);
-  if (violation) {
-    return { cause: describeViolation(violation) };
+  });
+  if ('cause' in game) {
+    return game;
   }
+  const [text, winnerCell] = [getCell('score'), getCell('winner')];
+  const isAmbiguous = teams.firstSide === 'away' || winnerCell !== '';
   return {
-    game: {
-      ...values,
-      homeScore: parseScore(scores.homeScore),
-      awayScore: parseScore(scores.awayScore),
-      homeShootoutScore: parseScore(scores.homeShootoutScore),
-      awayShootoutScore: parseScore(scores.awayShootoutScore),
-    },
-    hasUnreadScore: remark !== '' && scores.homeScore === '',
+    game,
+    hasUnreadScore: scores.remark !== '' && scores.homeScore === '',
+    hasUnnamedResult:
+      teams.ownSide === null &&
+      !teams.inlineScore &&
+      (getCell('ownScore') !== '' || [text, winnerCell].some(hasUnnamedResult)),
+    orderedScore: scores.dependsOnOrder ? { text, game, isAmbiguous } : null,
   };
 }

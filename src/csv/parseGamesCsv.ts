@@ -1,16 +1,20 @@
 import { toIsoDate } from '@/domain/dates';
 import type { IsoDate } from '@/domain/records';
 
-import { getExcerpt } from './cellText';
-import { listMissingFields, type ColumnMapping, type CsvField } from './columns';
-import { createDetailsParser, type DetailsParser } from './createDetailsParser';
-import type { CsvGame, RejectedRow, Rejection } from './CsvGame';
+import {
+  getMappedCell,
+  isExportMapping,
+  listMissingFields,
+  type ColumnMapping,
+  type CsvField,
+} from './columns';
+import { isAttendedMarker } from './createDetailsParser';
 import { assertByteCount } from './csvLimits';
 import { describeColumns, type CsvColumn } from './describeColumns';
 import { detectDateOrder, type DateCell } from './detectDateOrder';
 import { listDataRows, type DataRow } from './listDataRows';
+import { parseDataRows, type FileFormat, type ParsedRows } from './parseDataRows';
 import type { DateOrder } from './parseDateCell';
-import { parseGameRow, type AcceptedRow, type RowFormat } from './parseGameRow';
 import type { ScoreOrder } from './parseScoreCells';
 import { readTable } from './readTable';
 import { recognizeColumns } from './recognizeColumns';
@@ -21,30 +25,26 @@ export interface CsvOptions {
   dateOrder?: DateOrder;
   /** The order within a cell that holds both scores. Defaults to `homeFirst`. */
   scoreOrder?: ScoreOrder;
+  ownTeam?: FileFormat['ownTeam'];
+  /** Appends the cells of `unmappedColumns` to the notes, each after its header. */
+  keepsUnmappedColumns?: boolean;
   /** Decides the century of a two-digit year. Defaults to the system's date. */
   today?: IsoDate;
-}
-
-interface ParsedRows {
-  /** In file order. */
-  games: CsvGame[];
-  rejectedRows: RejectedRow[];
-  /** How many of `games` are unscored because their score text moved to the notes. */
-  unreadScoreCount: number;
-}
-
-interface FileFormat extends RowFormat {
-  dateOrder: DateOrder;
 }
 
 export interface ParsedCsv extends ParsedRows, FileFormat {
   /** If true, the dates of `games` are provisional until `options.dateOrder` is given. */
   isDateOrderAmbiguous: boolean;
+  /** If true, the scores of `games` are provisional until `options.scoreOrder` is given. */
+  isScoreOrderAmbiguous: boolean;
+  /** Whether the rows name only an opponent. None is parsed until `options.ownTeam` is given. */
+  isOwnTeamMissing: boolean;
   /** A cell whose date depends on `dateOrder`, or null if there is none. */
   dateExample: DateCell | null;
+  /** The columns that have a header or a value. */
   columns: CsvColumn[];
-  /** The columns that have values and are not imported. */
-  ignoredColumns: CsvColumn[];
+  /** The columns that have values and no field. */
+  unmappedColumns: CsvColumn[];
   /** The required fields without a column. No row is parsed unless this is empty. */
   missingFields: CsvField[];
 }
@@ -52,45 +52,26 @@ export interface ParsedCsv extends ParsedRows, FileFormat {
 /** The share of the total duration that splitting the text into cells takes. */
 const READ_FRACTION = 0.25;
 
-function describeDateError({ text, dayFirst, monthFirst }: DateCell): string {
-  if (text === '') {
-    return 'The date is missing.';
-  }
-  if (dayFirst === null && monthFirst === null) {
-    return `“${getExcerpt(text)}” isn’t a date with a valid day, month and year.`;
-  }
-  const [cellPart, filePart] = dayFirst ? ['day', 'month'] : ['month', 'day'];
-  return `The date “${getExcerpt(text)}” has the ${cellPart} first, but this file is read ${filePart} first.`;
+/** A sheet that marks away games with "@", or attended games with "x", leaves the others blank. */
+function detectBlankValues(
+  rows: DataRow[],
+  columnMapping: ColumnMapping,
+): Pick<FileFormat, 'unmarkedSide' | 'isUnmarkedGameMissed'> {
+  const hasCell = (field: CsvField, isMatch: (cell: string) => boolean): boolean =>
+    field in columnMapping &&
+    rows.some(({ cells }) => isMatch(getMappedCell(cells, columnMapping, field).trim()));
+  const sideField = 'ownSide' in columnMapping ? 'ownSide' : 'opponent';
+  return {
+    unmarkedSide: hasCell(sideField, cell => /^(@|at\b)/i.test(cell)) ? 'home' : null,
+    isUnmarkedGameMissed:
+      !isExportMapping(columnMapping) && hasCell('isAttended', isAttendedMarker),
+  };
 }
 
-function parseDataRow(
-  { cells, dateCell, layoutError }: DataRow,
-  format: FileFormat,
-  parseDetails: DetailsParser,
-): AcceptedRow | Rejection {
-  if (layoutError) {
-    return { cause: layoutError };
-  }
-  const date = dateCell[format.dateOrder];
-  return date === null
-    ? { cause: describeDateError(dateCell) }
-    : parseGameRow(cells, date, format, parseDetails);
-}
-
-function* parseDataRows(rows: DataRow[], format: FileFormat): Generator<number, ParsedRows> {
-  const parseDetails = createDetailsParser();
-  const parsedRows: ParsedRows = { games: [], rejectedRows: [], unreadScoreCount: 0 };
-  for (const [index, row] of rows.entries()) {
-    const result = parseDataRow(row, format, parseDetails);
-    if ('cause' in result) {
-      parsedRows.rejectedRows.push({ lineNumber: row.lineNumber, cause: result.cause });
-    } else {
-      parsedRows.games.push(result.game);
-      parsedRows.unreadScoreCount += Number(result.hasUnreadScore);
-    }
-    yield READ_FRACTION + ((1 - READ_FRACTION) * index) / rows.length;
-  }
-  return parsedRows;
+/** An export's headers mean what they say, even if its first venue is called "Away". */
+function detectColumnMapping(headers: string[], examples: string[]): ColumnMapping {
+  const headerMapping = recognizeColumns(headers);
+  return isExportMapping(headerMapping) ? headerMapping : recognizeColumns(headers, examples);
 }
 
 /** `parseGamesCsv` for `LongTask.runSteps`: yields the completed fraction after each row. */
@@ -101,16 +82,22 @@ export function* parseGamesCsvInSteps(
   // A UTF-16 code unit takes at least one byte in UTF-8.
   assertByteCount(text.length);
   const table = yield* readTable(text, READ_FRACTION);
-  const columns = yield* describeColumns(table, READ_FRACTION);
+  const { columns, examples } = yield* describeColumns(table, READ_FRACTION);
   const {
-    columnMapping = recognizeColumns(table.header?.cells ?? []),
+    columnMapping = detectColumnMapping(table.header?.cells ?? [], examples),
     scoreOrder = 'homeFirst',
+    ownTeam,
     today = toIsoDate(Date.now()),
   } = options;
+  const mappedIndexes = Object.values(columnMapping);
+  const unmappedColumns = columns.filter(
+    ({ index, example }) => example && !mappedIndexes.includes(index),
+  );
   const missingFields = listMissingFields(columnMapping);
+  const isOwnTeamMissing = 'opponent' in columnMapping && !('ownTeam' in columnMapping) && !ownTeam;
   const maxYear = Number(today.slice(0, 4)) + 1;
   const rows =
-    missingFields.length === 0
+    missingFields.length === 0 && !isOwnTeamMissing
       ? yield* listDataRows(table, { columnMapping, maxYear }, READ_FRACTION)
       : [];
 
@@ -119,18 +106,22 @@ export function* parseGamesCsvInSteps(
     columnMapping,
     dateOrder: options.dateOrder ?? detection.dateOrder,
     scoreOrder,
-    isExport: 'homeTeamLevel' in columnMapping && 'awayTeamLevel' in columnMapping,
+    ownTeam,
+    noteColumns: options.keepsUnmappedColumns ? unmappedColumns : [],
+    isExport: isExportMapping(columnMapping),
+    ...detectBlankValues(rows, columnMapping),
   };
-  const mappedIndexes = Object.values(columnMapping);
+  const parsedRows = yield* parseDataRows(rows, format, READ_FRACTION);
   return {
-    ...(yield* parseDataRows(rows, format)),
+    ...parsedRows,
     ...format,
     isDateOrderAmbiguous: detection.isAmbiguous && options.dateOrder === undefined,
+    isScoreOrderAmbiguous:
+      parsedRows.scoreExample?.isAmbiguous === true && options.scoreOrder === undefined,
+    isOwnTeamMissing,
     dateExample: detection.example,
     columns,
-    ignoredColumns: columns.filter(
-      ({ index, example }) => example && !mappedIndexes.includes(index),
-    ),
+    unmappedColumns,
     missingFields,
   };
 }

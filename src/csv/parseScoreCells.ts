@@ -1,10 +1,10 @@
 import type { GameFormValues } from '@/domain/gameForm';
-import type { TeamNames } from '@/domain/gameText';
 import { normalizeName, normalizeWhitespace } from '@/domain/text';
 
 import { normalizeDigits } from './cellText';
+import { findSide, type RowTeams, type Side } from './parseTeamCells';
 
-export type ScoreOrder = 'homeFirst' | 'awayFirst';
+export type ScoreOrder = 'homeFirst' | 'awayFirst' | 'ownFirst';
 
 /** Scores as the Game Editor holds them, which `gameFormSchema` has yet to check. */
 export interface ScoreValues extends Pick<
@@ -13,15 +13,19 @@ export interface ScoreValues extends Pick<
 > {
   /** The text that is not a score, to be appended to the notes. */
   remark: string;
+  /** Whether only the file's score order says which side won. */
+  dependsOnOrder?: boolean;
 }
 
 const SCORE_PAIR = String.raw`(\d+) ?[-:‐‑‒–—−x] ?(\d+)`;
-const PENALTIES = String.raw`(?:p|pens?|penalties|pks?|pso|so|shoot-?out|i\. ?e)\.?`;
+const PENALTIES = String.raw`(?:p|pens?|penalties|pks?|pso|so|shoot-?out|i\. ?e|t\.?a\.?b)\.?`;
 
 /** Captures the text before the first pair of numbers, the two numbers and the text after them. */
 const SCORE_PATTERN = new RegExp(String.raw`^(|.*?[ ,:(])${SCORE_PAIR}(.*)$`);
 /** `'2-1` and `="2-1"` stop a spreadsheet from turning a score into a date. */
 const TEXT_MARKER_PATTERN = /^'(.*)$|^="(.*)"$/;
+/** A spreadsheet takes "28:25" for a duration and saves it as "28:25:00". */
+const DURATION_PATTERN = /^(\d+:\d\d):00$/;
 const MAX_SCORE_CELL_LENGTH = 200;
 /** "(4) 1–1 (3)", as results sites write a shoot-out. */
 const ENCLOSING_SHOOTOUT_PATTERN = new RegExp(String.raw`^\((\d+)\) ?${SCORE_PAIR} ?\((\d+)\)$`);
@@ -30,14 +34,15 @@ const SHOOTOUT_PATTERN = new RegExp(
   'i',
 );
 const PENALTIES_PATTERN = new RegExp(String.raw`\b${PENALTIES}(?![a-z])`, 'i');
-/** Extra time, overtime, extra innings or a half-time score, none of which changes the result. */
+/** Extra time, overtime, extra innings or the scores of periods, none of which changes the result. */
 const QUALIFIER_PATTERN = new RegExp(
-  String.raw`\b(?:a\.?e\.?t|et|(?:after )?extra time|\d?ot|overtime|so|ft|final|n\. ?v|f/\d+|(?:in )?\d+ inn(?:ings)?)\b|\((?:\d+|(?:ht:? )?${SCORE_PAIR}(?: ht)?)\)`,
+  String.raw`\b(?:a\.?e\.?t|et|(?:after )?extra time|\d?ot|overtime|so|ft|final|n\. ?v|a\.?p|f/\d+|(?:in )?\d+ inn(?:ings)?)\b|\((?:\d+|(?:ht:? )?${SCORE_PAIR}(?: ht|(?:, ?${SCORE_PAIR})*))\)`,
   'gi',
 );
 const PUNCTUATION_PATTERN = /^[ ()[\].,;*]*$/;
-const RESULT_PATTERN =
-  /^(?:(.*) )?(?:(w|win|wins|won)|(l|loss|lose|lost)|d|draw|drew|t|tie|tied)[ ,:(]*$/;
+const WIN_OR_LOSS = '(w|win|wins|won)|(l|loss|lose|lost)';
+const RESULT_PATTERN = new RegExp(`^(?:(.*) )?(?:${WIN_OR_LOSS}|d|draw|drew|t|tie|tied)[ ,:(]*$`);
+const UNNAMED_RESULT_PATTERN = new RegExp(String.raw`^(?:${WIN_OR_LOSS})[ ,:(]*(?:\d|$)`, 'i');
 const NUMBER_PATTERN = /^[-+−]?\d+(?:[.,]\d+)?$/;
 /** "1 (4)": one side's score and shoot-out score. */
 const SIDE_SHOOTOUT_PATTERN = /^(\d+)\s?\((\d+)\)$/;
@@ -53,20 +58,20 @@ export function removeZeroFraction(cell: string): string {
   return cell.replace(/^(\d+)[.,]00?$/, '$1');
 }
 
-/** Returns the one side whose name is `name`, or else contains it as whole words. */
-function findSide(name: string, teamNames: TeamNames): 'home' | 'away' | null {
-  const names = [teamNames.homeName, teamNames.awayName].map(normalizeName);
-  const [isHome, isAway] = names.map(teamName =>
-    names.includes(name) ? teamName === name : ` ${teamName} `.includes(` ${name} `),
-  );
-  if (isHome !== isAway) {
-    return isHome ? 'home' : 'away';
-  }
-  return name === 'home' || name === 'away' ? name : null;
+/** Returns whether `cell` starts with a win or loss that names no team, as "W 2-1" does. */
+export function hasUnnamedResult(cell: string): boolean {
+  return UNNAMED_RESULT_PATTERN.test(cell);
 }
 
-/** Returns the order of `scores` that agrees with a result such as "Gulls L", or null if unknown. */
-function getResultOrder(result: string, scores: string[], teamNames: TeamNames): ScoreOrder | null {
+function findResultSide(name: string, teams: RowTeams): Side | null {
+  if (name === '') {
+    return teams.ownSide;
+  }
+  return findSide(name, teams) ?? (name === 'home' || name === 'away' ? name : null);
+}
+
+/** Returns the side that has the first of `scores`, given a result such as "Gulls L", or null. */
+function findFirstSide(result: string, scores: string[], teams: RowTeams): Side | null {
   const match = RESULT_PATTERN.exec(normalizeName(result));
   if (!match) {
     return null;
@@ -74,15 +79,28 @@ function getResultOrder(result: string, scores: string[], teamNames: TeamNames):
   const [, name = '', winWord, lossWord] = match;
   const difference = Number(scores[0]) - Number(scores[1]);
   if (!winWord && !lossWord) {
-    return difference === 0 ? 'homeFirst' : null;
+    return difference === 0 ? 'home' : null;
   }
-  const side = findSide(name, teamNames);
+  const side = findResultSide(name, teams);
   if (side === null || difference === 0) {
     return null;
   }
   const isHomeWin = side === (winWord ? 'home' : 'away');
   const isWinnerFirst = difference > 0;
-  return isHomeWin === isWinnerFirst ? 'homeFirst' : 'awayFirst';
+  return isHomeWin === isWinnerFirst ? 'home' : 'away';
+}
+
+/** `winnerCell` holds a result, or only the winner's name. */
+function findFirstSideByWinner(winnerCell: string, scores: string[], teams: RowTeams): Side | null {
+  return winnerCell === ''
+    ? null
+    : (findFirstSide(winnerCell, scores, teams) ??
+        findFirstSide(`${winnerCell} won`, scores, teams));
+}
+
+function getFirstSideByOrder(scoreOrder: ScoreOrder, { ownSide }: RowTeams): Side {
+  const isAwayFirst = scoreOrder === 'ownFirst' ? ownSide === 'away' : scoreOrder === 'awayFirst';
+  return isAwayFirst ? 'away' : 'home';
 }
 
 /** Reads the text after a score. Returns null if it may mean that the score is not the result. */
@@ -101,15 +119,17 @@ function parseSuffix(
   return isDraw && PENALTIES_PATTERN.test(suffix) ? { shootoutScores: [], remark: suffix } : null;
 }
 
-/** Reads a cell that holds both scores. A result that names a side overrides `scoreOrder`. */
+/** Reads a cell that holds both scores. A result in it or in `winnerCell` overrides `scoreOrder`. */
 export function parseCombinedScore(
   cell: string,
-  teamNames: TeamNames,
+  teams: RowTeams,
   scoreOrder: ScoreOrder,
+  winnerCell = '',
 ): ScoreValues {
   const unscoredValues = createValues([], [], cell);
   const text = normalizeWhitespace(normalizeDigits(cell))
     .replace(TEXT_MARKER_PATTERN, '$1$2')
+    .replace(DURATION_PATTERN, '$1')
     .replace(ENCLOSING_SHOOTOUT_PATTERN, '$2-$3 ($1-$4 pens)');
   const match = text.length <= MAX_SCORE_CELL_LENGTH && SCORE_PATTERN.exec(text);
   if (!match) {
@@ -124,13 +144,19 @@ export function parseCombinedScore(
   }
   const { shootoutScores, remark } = suffix;
   const decidingScores = isDraw && shootoutScores.length > 0 ? shootoutScores : scores;
-  const order = result === '' ? scoreOrder : getResultOrder(result, decidingScores, teamNames);
-  if (order === null) {
+  const statedFirstSide =
+    result === ''
+      ? findFirstSideByWinner(winnerCell, decidingScores, teams)
+      : findFirstSide(result, decidingScores, teams);
+  if (result !== '' && statedFirstSide === null) {
     return unscoredValues;
   }
-  return order === 'homeFirst'
-    ? createValues(scores, shootoutScores, remark)
-    : createValues(scores.toReversed(), shootoutScores.toReversed(), remark);
+  const values =
+    (statedFirstSide ?? getFirstSideByOrder(scoreOrder, teams)) === 'home'
+      ? createValues(scores, shootoutScores, remark)
+      : createValues(scores.toReversed(), shootoutScores.toReversed(), remark);
+  const hasWinner = Number(decidingScores[0]) !== Number(decidingScores[1]);
+  return { ...values, dependsOnOrder: hasWinner && statedFirstSide === null };
 }
 
 /** Reads one cell per side. Either can be blank; text in one leaves the game unscored. */
@@ -143,4 +169,18 @@ export function parseSideScores(homeCell: string, awayCell: string): ScoreValues
   return cells.every(cell => cell === '' || NUMBER_PATTERN.test(cell))
     ? createValues(cells.map(removeZeroFraction), [], '')
     : createValues([], [], [...new Set(cells)].filter(Boolean).join(' – '));
+}
+
+/** Reads the columns "For" and "Against". The game is unscored if `ownSide` is null. */
+export function parseOwnScores(
+  ownCell: string,
+  opponentCell: string,
+  ownSide: Side | null,
+): ScoreValues {
+  if (ownSide === null) {
+    return createValues([], [], [ownCell, opponentCell].filter(Boolean).join(' – '));
+  }
+  return ownSide === 'home'
+    ? parseSideScores(ownCell, opponentCell)
+    : parseSideScores(opponentCell, ownCell);
 }

@@ -1,4 +1,5 @@
 import { isMarkedAttended } from '@/domain/attendance';
+import { DEFAULT_TEAM_LEVEL } from '@/domain/catalogRecords';
 import { getRecord, type Journal } from '@/domain/journal';
 import { LongTask } from '@/domain/LongTask';
 import type { Game, League, Team } from '@/domain/records';
@@ -7,7 +8,7 @@ import { isCreatedByUser } from '@/domain/roles';
 import { CatalogResolver, type GameReferences } from './CatalogResolver';
 import type { CsvGame } from './CsvGame';
 import type { ParsedCsv } from './parseGamesCsv';
-import { removeDuplicates, type GameKeys } from './removeDuplicates';
+import { removeDuplicates, type MatchKeys } from './removeDuplicates';
 
 export interface ImportChoices {
   /** Null stands for the default collection, which may not exist yet. */
@@ -22,9 +23,10 @@ export interface ImportRequest extends ImportChoices {
   time: number;
 }
 
-export interface PlannedGame extends GameKeys {
+export interface PlannedGame {
   game: CsvGame;
   references: GameReferences;
+  matchKeys: MatchKeys;
   /** Increases with the row index, so that games on one date keep their file order. */
   creationTime: number;
 }
@@ -37,17 +39,38 @@ export interface ImportPlan {
   newLeagues: League[];
 }
 
-function getGameKeys(
+function getMatchKeys(
   resolver: CatalogResolver,
-  game: Pick<Game, 'date' | 'homeScore' | 'awayScore'>,
+  { date, homeScore, awayScore }: Pick<Game, 'date' | 'homeScore' | 'awayScore'>,
   homeTeam: Team,
   awayTeam: Team,
-): GameKeys {
+): MatchKeys {
+  const homeKey = resolver.getTeamKey(homeTeam);
+  const awayKey = resolver.getTeamKey(awayTeam);
+  const scoreKey = `${date}\n${homeScore}\n${awayScore}`;
   return {
-    fixtureKey: [game.date, resolver.getTeamKey(homeTeam), resolver.getTeamKey(awayTeam)].join(
-      '\n',
-    ),
-    resultKey: [game.date, homeTeam.id, awayTeam.id, game.homeScore, game.awayScore].join('\n'),
+    result: `${scoreKey}\n${homeTeam.id}\n${awayTeam.id}`,
+    fixture: `${date}\n${homeKey}\n${awayKey}`,
+    homeTeam: `${scoreKey}\n${homeKey}`,
+    awayTeam: `${scoreKey}\n${awayKey}`,
+    score: scoreKey,
+  };
+}
+
+/** A key that omits a team applies only if that team has been renamed or merged in the journal. */
+function getRowMatchKeys(
+  resolver: CatalogResolver,
+  game: CsvGame,
+  { homeTeam, awayTeam }: GameReferences,
+): MatchKeys {
+  const keys = getMatchKeys(resolver, game, homeTeam, awayTeam);
+  const hasFormerHomeName = resolver.hasFormerName(homeTeam);
+  const hasFormerAwayName = resolver.hasFormerName(awayTeam);
+  return {
+    ...keys,
+    homeTeam: hasFormerAwayName ? keys.homeTeam : null,
+    awayTeam: hasFormerHomeName ? keys.awayTeam : null,
+    score: hasFormerHomeName && hasFormerAwayName ? keys.score : null,
   };
 }
 
@@ -71,22 +94,22 @@ export async function planImport(
   task = new LongTask(),
 ): Promise<ImportPlan> {
   const { parsedCsv, seasonStartMonths, time } = request;
-  const { games, isExport } = parsedCsv;
+  const { games, isExport, ownTeam } = parsedCsv;
   if (parsedCsv.isDateOrderAmbiguous) {
     throw new RangeError('parsedCsv.isDateOrderAmbiguous is true; parse with options.dateOrder');
   }
   const resolver = await CatalogResolver.indexCatalog(
     journal,
-    { isExport, seasonStartMonths, time },
+    { isExport, seasonStartMonths, defaultTeamLevel: ownTeam?.level ?? DEFAULT_TEAM_LEVEL, time },
     task.createSubtask(0, 0),
   );
 
-  const storedGames: GameKeys[] = [];
+  const storedGames: MatchKeys[] = [];
   await task.createSubtask(0, 0.2).processItems(journal.activeGames, game => {
     if (canMatchRow(journal, game, request)) {
       const homeTeam = getRecord(journal.teams, game.homeTeamId);
       const awayTeam = getRecord(journal.teams, game.awayTeamId);
-      storedGames.push(getGameKeys(resolver, game, homeTeam, awayTeam));
+      storedGames.push(getMatchKeys(resolver, game, homeTeam, awayTeam));
     }
   });
 
@@ -97,7 +120,7 @@ export async function planImport(
       game,
       references,
       creationTime: time - games.length + index,
-      ...getGameKeys(resolver, game, references.homeTeam, references.awayTeam),
+      matchKeys: getRowMatchKeys(resolver, game, references),
     });
   });
 

@@ -1,55 +1,42 @@
 import type { LongTask } from '@/domain/LongTask';
 
-export interface GameKeys {
-  /** Equal for games with the same date and team names. */
-  fixtureKey: string;
-  /** Equal for games that also have the same team records and scores. */
-  resultKey: string;
-}
+/** From the strictest match to the loosest. */
+const KEY_NAMES = ['result', 'fixture', 'homeTeam', 'awayTeam', 'score'] as const;
 
-function incrementCount(counts: Map<string, number>, key: string): void {
-  counts.set(key, (counts.get(key) ?? 0) + 1);
-}
-
-/** Returns false, and changes nothing, if the count of `key` is 0. */
-function decrementCount(counts: Map<string, number>, key: string): boolean {
-  const count = counts.get(key) ?? 0;
-  if (count > 0) {
-    counts.set(key, count - 1);
-  }
-  return count > 0;
-}
+/** Two games can pair up if one of their keys is equal and not null. */
+export type MatchKeys = Record<(typeof KEY_NAMES)[number], string | null>;
 
 /**
- * Resolves to `fileGames` less one occurrence of a fixture for each in `storedGames`. Equal results
- * pair up first, so a journal with only the second game of a doubleheader gains the first.
+ * Resolves to `fileGames` less one match for each of `storedGames`. Stricter matches pair up first,
+ * so a journal with only the second game of a doubleheader gains the first.
  */
-export async function removeDuplicates<FileGame extends GameKeys>(
-  fileGames: readonly FileGame[],
-  storedGames: readonly GameKeys[],
+export async function removeDuplicates<FileGame extends { matchKeys: MatchKeys }>(
+  fileGames: FileGame[],
+  storedGames: readonly MatchKeys[],
   task: LongTask,
 ): Promise<FileGame[]> {
-  const fixtureCounts = new Map<string, number>();
-  const resultCounts = new Map<string, number>();
-  await task.createSubtask(0, 0.3).processItems(storedGames, game => {
-    incrementCount(fixtureCounts, game.fixtureKey);
-    incrementCount(resultCounts, game.resultKey);
-  });
+  const unpairedStoredGames = new Set(storedGames);
+  let unpairedFileGames = fileGames;
+  for (const [index, keyName] of KEY_NAMES.entries()) {
+    const subtask = task.createSubtask(index / KEY_NAMES.length, (index + 1) / KEY_NAMES.length);
+    const storedGamesByKey = new Map<string | null, MatchKeys[]>();
+    await subtask.createSubtask(0, 0.5).processItems([...unpairedStoredGames], storedGame => {
+      const group = storedGamesByKey.get(storedGame[keyName]) ?? [];
+      group.push(storedGame);
+      storedGamesByKey.set(storedGame[keyName], group);
+    });
+    storedGamesByKey.delete(null);
 
-  const unpairedGames: FileGame[] = [];
-  await task.createSubtask(0.3, 0.7).processItems(fileGames, game => {
-    if (decrementCount(resultCounts, game.resultKey)) {
-      decrementCount(fixtureCounts, game.fixtureKey);
-    } else {
-      unpairedGames.push(game);
-    }
-  });
-
-  const newGames: FileGame[] = [];
-  await task.createSubtask(0.7, 1).processItems(unpairedGames, game => {
-    if (!decrementCount(fixtureCounts, game.fixtureKey)) {
-      newGames.push(game);
-    }
-  });
-  return newGames;
+    const remainingGames: FileGame[] = [];
+    await subtask.createSubtask(0.5, 1).processItems(unpairedFileGames, fileGame => {
+      const storedGame = storedGamesByKey.get(fileGame.matchKeys[keyName])?.pop();
+      if (storedGame) {
+        unpairedStoredGames.delete(storedGame);
+      } else {
+        remainingGames.push(fileGame);
+      }
+    });
+    unpairedFileGames = remainingGames;
+  }
+  return unpairedFileGames;
 }

@@ -7,13 +7,33 @@ import type { Game } from '@/domain/records';
 import { TEAM_LEVEL_LABELS } from '@/domain/teamLevels';
 
 import { ESCAPED_TEXT_PATTERN } from './cellText';
-import { COLUMNS, CSV_FIELDS } from './columns';
+import { COLUMNS } from './columns';
 
 type CellValue = string | number | null | undefined;
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
-const EXPORTED_FIELDS = CSV_FIELDS.filter(field => field !== 'matchup' && field !== 'score');
+const EXPORTED_FIELDS = [
+  'date',
+  'homeTeam',
+  'awayTeam',
+  'homeScore',
+  'awayScore',
+  'homeShootoutScore',
+  'awayShootoutScore',
+  'league',
+  'venue',
+  'venueCity',
+  'seatLabel',
+  'notes',
+  'isAttended',
+  'homeTeamLevel',
+  'awayTeamLevel',
+  'seasonStartMonth',
+  'venueCountry',
+  'venueLatitude',
+  'venueLongitude',
+] as const;
 
 function getCellValues(
   journal: Journal,

@@ -28,17 +28,19 @@ export function getCatalogRecords<Kind extends CatalogKind>(
   return recordsByKind[kind];
 }
 
-/**
- * The id derives from the name and `qualifier`, so two devices that create the same entry create one
- * record. Every group has timestamp 0, so the defaults never overwrite another device's edit.
- */
+/** Two devices that create the same entry create one record. `qualifier` is a level or a city. */
+export function deriveCatalogId(kind: CatalogKind, name: string, qualifier: string): string {
+  return deriveId(kind, normalizeName(name), normalizeName(qualifier));
+}
+
+/** Every group has timestamp 0, so the defaults never overwrite another device's edit. */
 function createCommonFields(
   kind: CatalogKind,
   existingRecords: ReadonlyMap<string, CatalogRecord>,
   name: string,
   qualifier: string,
 ): Pick<CatalogRecord, keyof CatalogRecord> {
-  const derivedId = deriveId(kind, normalizeName(name), normalizeName(qualifier));
+  const derivedId = deriveCatalogId(kind, name, qualifier);
   return {
     id: existingRecords.has(derivedId) ? createRandomId() : derivedId,
     name: normalizeWhitespace(name),

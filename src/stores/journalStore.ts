@@ -14,9 +14,12 @@ export interface JournalState {
   journal: Journal;
   today: IsoDate;
   loadJournal: () => Promise<void>;
+  /** Holds `journal` until `operation` settles, so screens render once for all of its writes. */
+  batchUpdates: <Result>(operation: () => Promise<Result>) => Promise<Result>;
 }
 
 export function createJournalStore({ services, storage }: StoreContext): StoreApi<JournalState> {
+  let openBatchCount = 0;
   const store = createStore<JournalState>(set => ({
     isLoaded: false,
     loadErrorMessage: null,
@@ -31,7 +34,20 @@ export function createJournalStore({ services, storage }: StoreContext): StoreAp
         set({ loadErrorMessage: describeError(error) });
       }
     },
+    async batchUpdates(operation) {
+      openBatchCount += 1;
+      try {
+        return await operation();
+      } finally {
+        openBatchCount -= 1;
+        set({ journal: storage.repository.getJournal() });
+      }
+    },
   }));
-  storage.repository.subscribe(journal => store.setState({ journal }));
+  storage.repository.subscribe(journal => {
+    if (openBatchCount === 0) {
+      store.setState({ journal });
+    }
+  });
   return store;
 }

@@ -4,7 +4,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { OptionSheet, type Option } from '@/components/OptionSheet';
 import { Section } from '@/components/Section';
-import { COLUMNS, CSV_FIELDS, type CsvField } from '@/csv/columns';
+import { areAlternatives, COLUMNS, CSV_FIELDS, type CsvField } from '@/csv/columns';
 import type { ParsedCsv } from '@/csv/parseGamesCsv';
 
 interface ColumnSectionProps {
@@ -12,7 +12,7 @@ interface ColumnSectionProps {
   onChange: (field: CsvField, columnIndex: number | null) => void;
 }
 
-/** Listed even without a column. */
+/** Listed even without a column, unless the file gives the same thing in another layout. */
 const COMMON_FIELDS: CsvField[] = [
   'date',
   'homeTeam',
@@ -27,15 +27,22 @@ const COMMON_FIELDS: CsvField[] = [
 
 const FIELD_HINTS: Partial<Record<CsvField, string>> = {
   matchup: 'In one cell: “Home v Away”',
+  ownSide: '“H”, “A” or “@”, beside an opponent',
   score: 'In one cell: “2-1”',
+  winner: 'A team’s name, or “W” or “L”',
 };
 
 export function ColumnSection({ parsedCsv, onChange }: ColumnSectionProps): ReactElement {
   const { columns, columnMapping, missingFields } = parsedCsv;
   const [isExpanded, setIsExpanded] = useState(false);
   const [editedField, setEditedField] = useState<CsvField | null>(null);
+  const mappedFields = CSV_FIELDS.filter(field => field in columnMapping);
   const fields = CSV_FIELDS.filter(
-    field => isExpanded || field in columnMapping || COMMON_FIELDS.includes(field),
+    field =>
+      isExpanded ||
+      field in columnMapping ||
+      (COMMON_FIELDS.includes(field) &&
+        !mappedFields.some(mappedField => areAlternatives(field, mappedField))),
   );
   const options: Option<number | null>[] = [
     { value: null, label: 'No column' },

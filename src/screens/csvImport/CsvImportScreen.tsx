@@ -7,9 +7,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackScreenProps } from '@/navigation/routes';
+import { ProgressScreen } from '@/screens/backup/ProgressScreen';
 
 import { DestinationStep } from './DestinationStep';
-import { ProgressStep } from './ProgressStep';
 import { ResultStep } from './ResultStep';
 import { ReviewStep } from './ReviewStep';
 import { useCsvReview } from './useCsvReview';
@@ -37,19 +37,25 @@ export function CsvImportScreen({ navigation }: StackScreenProps<'CsvImport'>): 
     );
   }
   if (gameImport.isImporting) {
-    return <ProgressStep title="Importing your games" task={gameImport} />;
+    return <ProgressScreen illustration="ticket" title="Importing your games" task={gameImport} />;
   }
   if (parsedFile && plan) {
     return <DestinationStep parsedCsv={parsedFile.parsedCsv} plan={plan} gameImport={gameImport} />;
   }
   if (gameImport.isRunning) {
-    return <ProgressStep title="Looking for games you already have" task={gameImport} />;
+    return (
+      <ProgressScreen
+        illustration="ticket"
+        title="Looking for games you already have"
+        task={gameImport}
+      />
+    );
   }
   if (parsedFile) {
     return <ReviewStep parsedFile={parsedFile} review={review} gameImport={gameImport} />;
   }
   if (review.isRunning) {
-    return <ProgressStep title="Reading your spreadsheet" task={review} />;
+    return <ProgressScreen illustration="ticket" title="Reading your spreadsheet" task={review} />;
   }
   return (
     <ScrollScreen
@@ -58,7 +64,7 @@ export function CsvImportScreen({ navigation }: StackScreenProps<'CsvImport'>): 
       <EmptyState
         illustration="ticket"
         title="Bring in your old list"
-        message="Save your sheet as “CSV UTF-8”, with a date and both teams in each row. You’ll see a preview before anything is added."
+        message="Save your sheet as “CSV UTF-8”, with a date and who played in each row. You’ll see a preview before anything is added."
       />
     </ScrollScreen>
   );

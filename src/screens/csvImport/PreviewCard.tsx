@@ -12,6 +12,7 @@ export function PreviewCard({ game }: { game: CsvGame }): ReactElement {
     { label: 'Date', value: formatDate(game.date, 'weekday') },
     { label: 'Venue', value: game.venueName ?? '' },
     { label: 'Seat', value: game.seatLabel },
+    { label: 'I was there', value: game.isAttended === false ? 'No' : '' },
     { label: 'Notes', value: getExcerpt(game.notes) },
   ];
 

@@ -5,13 +5,13 @@ import { Sheet } from '@/components/Sheet';
 import type { ParsedCsv } from '@/csv/parseGamesCsv';
 import { formatCount } from '@/domain/text';
 
-import { describeIgnoredColumns, describeRejectedRow } from './importText';
+import { describeRejectedRow } from './importText';
 import { RejectedRowList } from './RejectedRowList';
 
-/** Says what the import would leave out. */
+/** Says which rows and scores the import would leave out. */
 export function ReviewNotices({ parsedCsv }: { parsedCsv: ParsedCsv }): ReactElement {
   const [isListOpen, setIsListOpen] = useState(false);
-  const { games, rejectedRows, ignoredColumns, unreadScoreCount } = parsedCsv;
+  const { games, rejectedRows, unreadScoreCount } = parsedCsv;
   const rejectionTitle = `${formatCount(rejectedRows.length, 'row')} can’t be imported`;
 
   return (
@@ -35,12 +35,6 @@ export function ReviewNotices({ parsedCsv }: { parsedCsv: ParsedCsv }): ReactEle
         <Notice
           title={`${formatCount(unreadScoreCount, 'score isn’t', 'scores aren’t')} clear`}
           message="Text such as “W” or “abandoned” goes into the game’s notes, and the game has no score."
-        />
-      )}
-      {ignoredColumns.length > 0 && (
-        <Notice
-          title={`${formatCount(ignoredColumns.length, 'column')} won’t be imported`}
-          message={describeIgnoredColumns(ignoredColumns)}
         />
       )}
       {isListOpen && (

@@ -9,10 +9,10 @@ import { ProgressPanel } from '@/components/ProgressPanel';
 import { ScrollScreen } from '@/components/ScrollScreen';
 
 import { ColumnSection } from './ColumnSection';
-import { DateOrderSection } from './DateOrderSection';
 import { PreviewSection } from './PreviewSection';
 import { ReviewNotices } from './ReviewNotices';
-import { ScoreOrderSection } from './ScoreOrderSection';
+import { ReviewQuestions } from './ReviewQuestions';
+import { UnmappedColumnSection } from './UnmappedColumnSection';
 import type { CsvReview, ParsedFile } from './useCsvReview';
 import type { GameImport } from './useGameImport';
 
@@ -24,8 +24,13 @@ interface ReviewStepProps {
 
 export function ReviewStep({ parsedFile, review, gameImport }: ReviewStepProps): ReactElement {
   const { file, options, parsedCsv } = parsedFile;
-  const { games, dateExample, isDateOrderAmbiguous } = parsedCsv;
-  const canContinue = games.length > 0 && !isDateOrderAmbiguous;
+  const { games, missingFields, unmappedColumns } = parsedCsv;
+  const hasOpenQuestion =
+    missingFields.length > 0 ||
+    parsedCsv.isOwnTeamMissing ||
+    parsedCsv.isDateOrderAmbiguous ||
+    parsedCsv.isScoreOrderAmbiguous;
+  const canContinue = games.length > 0 && !hasOpenQuestion;
 
   const footer = review.isRunning ? (
     <ProgressPanel
@@ -57,28 +62,22 @@ export function ReviewStep({ parsedFile, review, gameImport }: ReviewStepProps):
         />
       </ListGroup>
       {review.failure && <Notice tone="error" {...review.failure} />}
-      {dateExample && (isDateOrderAmbiguous || options.dateOrder) && (
-        <DateOrderSection
-          example={dateExample}
-          value={options.dateOrder ?? null}
-          onChange={dateOrder => review.changeOptions({ dateOrder })}
-        />
-      )}
-      {parsedCsv.missingFields.length > 0 ? (
+      {missingFields.length > 0 && (
         <Notice
           title="Which column is which?"
-          message="Choose the columns for the date, the home team and the away team. If your sheet lists only an opponent, give it Home and Away columns first."
-        />
-      ) : (
-        !isDateOrderAmbiguous && <ReviewNotices parsedCsv={parsedCsv} />
-      )}
-      {canContinue && 'score' in parsedCsv.columnMapping && (
-        <ScoreOrderSection
-          parsedCsv={parsedCsv}
-          onChange={scoreOrder => review.changeOptions({ scoreOrder })}
+          message="Choose the columns for the date and the teams. If one column has both teams, or only an opponent, tap “Show all”."
         />
       )}
+      <ReviewQuestions parsedFile={parsedFile} onChange={review.changeOptions} />
+      {!hasOpenQuestion && <ReviewNotices parsedCsv={parsedCsv} />}
       {canContinue && <PreviewSection games={games} />}
+      {canContinue && unmappedColumns.length > 0 && (
+        <UnmappedColumnSection
+          columns={unmappedColumns}
+          isKept={options.keepsUnmappedColumns ?? false}
+          onChange={keepsUnmappedColumns => review.changeOptions({ keepsUnmappedColumns })}
+        />
+      )}
       <ColumnSection parsedCsv={parsedCsv} onChange={review.changeColumn} />
     </ScrollScreen>
   );

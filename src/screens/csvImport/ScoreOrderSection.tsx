@@ -1,37 +1,45 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/Notice';
+import { AppText } from '@/components/AppText';
 import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import type { ParsedCsv } from '@/csv/parseGamesCsv';
+import { getExcerpt } from '@/csv/cellText';
+import type { OrderedScore } from '@/csv/parseGameRow';
 import type { ScoreOrder } from '@/csv/parseScoreCells';
 
 interface ScoreOrderSectionProps {
-  parsedCsv: ParsedCsv;
+  example: OrderedScore;
+  hasOwnTeam: boolean;
+  /** Null while the user has to choose. */
+  value: ScoreOrder | null;
   onChange: (scoreOrder: ScoreOrder) => void;
 }
 
-const OPTIONS = [
-  { value: 'homeFirst', label: 'Home first' },
-  { value: 'awayFirst', label: 'Away first' },
-] as const;
+const OPTIONS: { value: ScoreOrder; label: string }[] = [
+  { value: 'homeFirst', label: 'Home' },
+  { value: 'awayFirst', label: 'Away' },
+  { value: 'ownFirst', label: 'Your team' },
+];
 
-export function ScoreOrderSection({ parsedCsv, onChange }: ScoreOrderSectionProps): ReactElement {
-  const { scoreOrder, columnMapping } = parsedCsv;
-  const { homeTeam = 0, awayTeam = 0 } = columnMapping;
+export function ScoreOrderSection({
+  example: { text, game },
+  hasOwnTeam,
+  value,
+  onChange,
+}: ScoreOrderSectionProps): ReactElement {
+  const { homeTeamName, homeScore, awayTeamName, awayScore } = game;
 
   return (
     <Section title="Whose score comes first?">
-      {awayTeam < homeTeam && (
-        <Notice
-          tone="warning"
-          message="This sheet lists the away team first. Check that the preview has the right winners."
-        />
-      )}
+      <AppText aria-live="polite" color="textSecondary">
+        {value === null
+          ? `The sheet has “${getExcerpt(text)}” for ${awayTeamName} away at ${homeTeamName}.`
+          : `“${getExcerpt(text)}” is read as ${homeTeamName} ${homeScore}, ${awayTeamName} ${awayScore}.`}
+      </AppText>
       <SegmentedControl
-        label="Score order"
-        options={OPTIONS}
-        value={scoreOrder}
+        label="Whose score comes first"
+        options={OPTIONS.filter(option => hasOwnTeam || option.value !== 'ownFirst')}
+        value={value}
         onChange={onChange}
       />
     </Section>

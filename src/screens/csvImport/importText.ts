@@ -5,7 +5,7 @@ import { formatCount } from '@/domain/text';
 
 const MAX_LISTED_COLUMN_COUNT = 12;
 
-export function describeIgnoredColumns(columns: CsvColumn[]): string {
+export function formatColumnNames(columns: CsvColumn[]): string {
   const names = columns.slice(0, MAX_LISTED_COLUMN_COUNT).map(column => column.name);
   const unlistedCount = columns.length - names.length;
   return names.join(', ') + (unlistedCount > 0 ? ` and ${unlistedCount} more` : '');

@@ -21,7 +21,7 @@ export interface GameImport extends Omit<LongTaskState, 'runTask'> {
 }
 
 export function useGameImport(): GameImport {
-  const { csvActions } = useStores();
+  const { csvActions, journalStore } = useStores();
   const { runTask, ...taskState } = useLongTask();
   const [choices, setChoices] = useState<ImportChoices>({
     collectionId: null,
@@ -50,7 +50,8 @@ export function useGameImport(): GameImport {
     return runTask('The import didn’t finish', async task => {
       setHasImportStarted(true);
       try {
-        setSummary(await csvActions.importGames(parsedCsv, choices, task));
+        const { batchUpdates } = journalStore.getState();
+        setSummary(await batchUpdates(() => csvActions.importGames(parsedCsv, choices, task)));
       } catch (error) {
         // The games that were stored are no longer new.
         setPlan(await csvActions.planImport(parsedCsv, choices));

@@ -1,0 +1,79 @@
+import { getExcerpt } from './cellText';
+import { createDetailsParser, type DetailsParser } from './createDetailsParser';
+import type { CsvGame, RejectedRow, Rejection } from './CsvGame';
+import type { DateCell } from './detectDateOrder';
+import type { DataRow } from './listDataRows';
+import type { DateOrder } from './parseDateCell';
+import { parseGameRow, type AcceptedRow, type OrderedScore, type RowFormat } from './parseGameRow';
+
+export interface FileFormat extends RowFormat {
+  dateOrder: DateOrder;
+}
+
+export interface ParsedRows {
+  /** In file order. */
+  games: CsvGame[];
+  rejectedRows: RejectedRow[];
+  /** How many of `games` are unscored because their score text moved to the notes. */
+  unreadScoreCount: number;
+  hasUnnamedResults: boolean;
+  /** The first ambiguous score that depends on the score order, or else the first of any. */
+  scoreExample: OrderedScore | null;
+}
+
+function describeDateError({ text, dayFirst, monthFirst }: DateCell): string {
+  if (text === '') {
+    return 'The date is missing.';
+  }
+  if (dayFirst === null && monthFirst === null) {
+    return `“${getExcerpt(text)}” isn’t a date with a valid day, month and year.`;
+  }
+  const [cellPart, filePart] = dayFirst ? ['day', 'month'] : ['month', 'day'];
+  return `The date “${getExcerpt(text)}” has the ${cellPart} first, but this file is read ${filePart} first.`;
+}
+
+function parseDataRow(
+  { cells, dateCell, layoutError }: DataRow,
+  format: FileFormat,
+  parseDetails: DetailsParser,
+): AcceptedRow | Rejection {
+  if (layoutError) {
+    return { cause: layoutError };
+  }
+  const date = dateCell[format.dateOrder];
+  return date === null
+    ? { cause: describeDateError(dateCell) }
+    : parseGameRow(cells, date, format, parseDetails);
+}
+
+/** Yields fractions from `startFraction` to 1. */
+export function* parseDataRows(
+  rows: DataRow[],
+  format: FileFormat,
+  startFraction: number,
+): Generator<number, ParsedRows> {
+  const parseDetails = createDetailsParser();
+  const parsedRows: ParsedRows = {
+    games: [],
+    rejectedRows: [],
+    unreadScoreCount: 0,
+    hasUnnamedResults: false,
+    scoreExample: null,
+  };
+  for (const [index, row] of rows.entries()) {
+    const result = parseDataRow(row, format, parseDetails);
+    if ('cause' in result) {
+      parsedRows.rejectedRows.push({ lineNumber: row.lineNumber, cause: result.cause });
+    } else {
+      const { scoreExample } = parsedRows;
+      parsedRows.games.push(result.game);
+      parsedRows.unreadScoreCount += Number(result.hasUnreadScore);
+      parsedRows.hasUnnamedResults ||= result.hasUnnamedResult;
+      if (!scoreExample || (result.orderedScore?.isAmbiguous && !scoreExample.isAmbiguous)) {
+        parsedRows.scoreExample = result.orderedScore;
+      }
+    }
+    yield startFraction + ((1 - startFraction) * index) / rows.length;
+  }
+  return parsedRows;
+}
