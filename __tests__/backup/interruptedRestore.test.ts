@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { getSyncQueueEntryId } from '@/domain/syncRecords';
 import { removeUnreferencedData } from '@/storage/removeUnreferencedData';
 
 import {
@@ -39,14 +40,14 @@ function buildRecords(name, gameCount) {
 
 beforeAll(async () => {
   oldBackup = await createBackupContent(buildRecords('old', 2));
-  // More records than one storage call takes.
-  newBackup = await createBackupContent(buildRecords('new', 1000));
+  // With their queue entries, these are more records than one storage call takes.
+  newBackup = await createBackupContent(buildRecords('new', 500));
   // A failed clean-up only logs.
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
 async function createOldDevice() {
-  const device = await createDevice();
+  const device = await createDevice({ profile: { accountUserId: 'me' } });
   await restoreContent(device, oldBackup, 'replace');
   return device;
 }
@@ -75,12 +76,16 @@ async function restoreWithFailures(mode, shouldFail) {
   return { device: relaunchedDevice, writeCount, isReportedComplete: status === 'fulfilled' };
 }
 
-/** `toEqual` takes far longer on a thousand games, so it runs only to print a difference. */
+/** `toEqual` takes far longer on hundreds of games, so it runs only to print a difference. */
 function expectContents(device, expectedContents) {
   const contents = readContents(device);
   if (!isDeepStrictEqual(contents, expectedContents)) {
     expect(contents).toEqual(expectedContents);
   }
+}
+
+function listUnqueuedGameIds({ games, syncQueue }) {
+  return [...games.keys()].filter(id => !syncQueue.has(getSyncQueueEntryId('game', id)));
 }
 
 describe.each([
@@ -92,6 +97,7 @@ describe.each([
     expect(writeCount).toBeGreaterThan(10);
     for (let failureIndex = 0; failureIndex < writeCount; failureIndex += 1) {
       const outcome = await restoreWithFailures(mode, index => shouldFail(index, failureIndex));
+      expect(listUnqueuedGameIds(outcome.device.getJournal())).toEqual([]);
       await checkOutcome(outcome, readContents(device));
     }
   }

@@ -78,7 +78,10 @@ describe('images', () => {
     const device = await createDevice({ ...RECORDS, profile: BOUND_PROFILE });
     await device.storage.photoFiles.removeFiles([PHOTO]);
     const summary = await restoreContent(device, await createBackupContent(RECORDS), 'merge');
-    expect(summary.filledImageCount).toBe(1);
+    expect(summary).toMatchObject({
+      filledImageCount: 1,
+      outcomeCounts: { photo: { updated: 1, skipped: 0 } },
+    });
     expect(readImage(device, PHOTO)).not.toBeNull();
     expect([...device.getJournal().syncQueue.keys()]).toEqual([`photo:${PHOTO.id}`]);
   });

@@ -120,6 +120,11 @@ it.each(['"id":"first', '"fileName":"first', '"localUri":"photos'])(
   },
 );
 
+it('does not call an archive damaged when the disk fills up during extraction', () => {
+  device.services.archiver.extractArchive = () => Promise.reject(new Error('write: ENOSPC'));
+  return expectRefusal(() => pickContent(device, archive), 'out of storage space');
+});
+
 it('leaves no trace when cancelled', () =>
   expectRefusal(() => pickContent(device, archive, createAbortingTask(0.8)), /abort/));
 

@@ -1,7 +1,7 @@
-import { isMarkedAttended } from '@/domain/attendance';
 import { findDefaultCollection } from '@/domain/collections';
 import { editRecord } from '@/domain/editRecord';
 import { getRole } from '@/domain/roles';
+import { calculateStats } from '@/domain/stats/calculateStats';
 
 import { buildAttendance, createDevice, restoreContent, saveBackup } from '../support/backupSteps';
 import {
@@ -56,8 +56,12 @@ function indexField(records, field) {
   return Object.fromEntries(records.map(record => [record.id, record[field]]));
 }
 
-function listAttendedIds(journal) {
-  return journal.activeGames.filter(game => isMarkedAttended(journal, game)).map(game => game.id);
+/** Omits the `createdBy` of each game, which is null until the first sign-in. */
+function getComparableStats(journal) {
+  const stats = calculateStats(journal, {}, '2026-06-15');
+  return JSON.parse(
+    JSON.stringify(stats, (key, value) => (key === 'createdBy' ? undefined : value)),
+  );
 }
 
 it('backs up what the user owns, logged, attended or photographed, with their id as null', () => {
@@ -92,10 +96,10 @@ describe.each(['replace', 'merge'])('%s', mode => {
     return device.getJournal();
   }
 
-  it('counts the same games as attended on a phone that is signed out', async () => {
-    expect(listAttendedIds(await restoreOnNewPhone())).toEqual(
-      listAttendedIds(source.getJournal()),
-    );
+  it('gives the same Stats on a phone that is signed out', async () => {
+    const stats = getComparableStats(await restoreOnNewPhone());
+    expect(stats).toEqual(getComparableStats(source.getJournal()));
+    expect(stats.gameCount).toBe(3);
   });
 
   it('does not make another person’s collection the default', async () => {

@@ -57,9 +57,39 @@ describe('Back up', () => {
     expect(screen.queryByRole('alert')).toBeNull();
     await waitForCleanUp(services);
   });
+
+  it('asks before Back stops a running backup', async () => {
+    const { services } = await renderSeededApp(RECORDS);
+    services.archiver.createArchive = waitForAbort;
+    await openSetting('Back up');
+    await pressButton('Save backup');
+    await pressBack();
+    await pressDialogButton('Keep going');
+    expect(screen.getByText('Making your backup')).toBeOnTheScreen();
+    await pressBack();
+    await pressDialogButton('Stop');
+    await waitFor(() => expect(screen.queryByText('Making your backup')).toBeNull());
+    await waitForCleanUp(services);
+  });
 });
 
 describe('Restore', () => {
+  it('says that nothing changed after Cancel', async () => {
+    const { services } = await renderSeededApp({});
+    await chooseBackup(services, ARCHIVE);
+    await screen.findByLabelText('Photos: 2');
+    const { writeCount } = services.keyValueStorage;
+    let resolveFileCheck;
+    jest
+      .spyOn(services.fileSystem, 'hasPath')
+      .mockReturnValueOnce(new Promise(resolve => (resolveFileCheck = resolve)));
+    await pressButton('Merge');
+    await pressButton('Cancel');
+    resolveFileCheck(false);
+    expect(await screen.findByText('Restore cancelled')).toBeOnTheScreen();
+    expect(services.keyValueStorage.writeCount).toBe(writeCount);
+  });
+
   it('says what Replace discards from a synced journal, and does nothing if declined', async () => {
     const { services } = await renderSeededApp({ ...RECORDS, profile: { accountUserId: 'me' } });
     await pressButton(/Gulls v Owls/);

@@ -39,6 +39,7 @@ function generateGameRecords(gameId, defaultCollectionId) {
       homeScore: score,
       awayScore: score,
       homeShootoutScore: score,
+      awayShootoutScore: score,
       leagueId: fc.constant('league'),
       venueId: fc.constant('venue'),
       seatLabel: text,

@@ -37,7 +37,9 @@ function parseJson(text: string): unknown {
     return JSON.parse(json);
   } catch {
     throw new UserFacingError(
-      json.startsWith('{') ? 'The file is damaged or incomplete.' : NOT_A_BACKUP_MESSAGE,
+      json.startsWith('{')
+        ? 'The file is damaged or incomplete. Copy it to your phone again, or try another backup.'
+        : NOT_A_BACKUP_MESSAGE,
     );
   }
 }

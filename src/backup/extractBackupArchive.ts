@@ -1,4 +1,4 @@
-import { UserFacingError } from '@/domain/errors';
+import { describeError, DISK_FULL_MESSAGE, UserFacingError } from '@/domain/errors';
 import type { LongTask } from '@/domain/LongTask';
 import type { ArchiveEntry } from '@/platform/Archiver';
 
@@ -16,9 +16,10 @@ export interface ExtractedArchive {
 const DAMAGED_ARCHIVE_MESSAGE =
   'The zip file is damaged or incomplete. Copy it to your phone again, or try another backup.';
 
-/** The archiver's errors have no codes, so every failure is reported as damage. */
-function throwDamagedArchiveError(cause: unknown): never {
-  throw new UserFacingError(DAMAGED_ARCHIVE_MESSAGE, { cause });
+/** The archiver's errors have no codes, so every failure but a full disk is reported as damage. */
+function throwArchiveError(cause: unknown): never {
+  const isDiskFull = describeError(cause) === DISK_FULL_MESSAGE;
+  throw new UserFacingError(isDiskFull ? DISK_FULL_MESSAGE : DAMAGED_ARCHIVE_MESSAGE, { cause });
 }
 
 /** Accepts any directory depth, and any name if there is one JSON file. macOS adds `._*` metadata files. */
@@ -45,7 +46,7 @@ export async function extractBackupArchive(
   archivePath: string,
   task: LongTask,
 ): Promise<ExtractedArchive> {
-  const entries = await archiver.listEntries(archivePath).catch(throwDamagedArchiveError);
+  const entries = await archiver.listEntries(archivePath).catch(throwArchiveError);
   if (!entries.every(entry => isSafePath(entry.path))) {
     throw new UserFacingError('A file name in the zip file points outside the backup.');
   }
@@ -57,7 +58,7 @@ export async function extractBackupArchive(
   );
 
   const outputDirectory = `${archivePath}-contents`;
-  await archiver.extractArchive(archivePath, outputDirectory, task).catch(throwDamagedArchiveError);
+  await archiver.extractArchive(archivePath, outputDirectory, task).catch(throwArchiveError);
   const getOutputPath = (entry: ArchiveEntry): string => `${outputDirectory}/${entry.path}`;
   return {
     manifestPath: getOutputPath(manifestEntry),

@@ -24,9 +24,9 @@ function listRestorablePhotos(journal: Journal, records: LocalRecords): Photo[] 
 
 /**
  * Queues an upload of each stored photo that is about to get its image, which the server may lack too.
- * Returns their number.
+ * Returns their ids.
  */
-function queueFilledPhotos(transaction: JournalTransaction, { newImages }: ImagePlan): number {
+function queueFilledPhotos(transaction: JournalTransaction, { newImages }: ImagePlan): Set<string> {
   const { journal } = transaction;
   const storedPhotos = indexPhotos(journal);
   const filledPhotos = newImages.flatMap(({ photo }) => storedPhotos.get(photo.id) ?? []);
@@ -36,7 +36,7 @@ function queueFilledPhotos(transaction: JournalTransaction, { newImages }: Image
       transaction.saveRecord('photo', { ...photo, uploadState });
     }
   }
-  return filledPhotos.length;
+  return new Set(filledPhotos.map(photo => photo.id));
 }
 
 function countDeletedGames(
@@ -71,7 +71,7 @@ export async function mergeBackup(
   const photos = listRestorablePhotos(journal, records);
   const imagePlan = await planImages(storage, backup, photos, task.createSubtask(0.1, 0.2));
   // This precedes the files: once an image exists, a repeated Merge would not queue it.
-  const filledImageCount = await repository.runTransaction(transaction =>
+  const filledPhotoIds = await repository.runTransaction(transaction =>
     queueFilledPhotos(transaction, imagePlan),
   );
   return runWithNewImages(storage, imagePlan, task.createSubtask(0.2, 0.5), () =>
@@ -81,9 +81,14 @@ export async function mergeBackup(
       }
       return {
         mode: 'merge',
-        outcomeCounts: await mergeRecords(transaction, records, task.createSubtask(0.5, 0.95)),
+        outcomeCounts: await mergeRecords(
+          transaction,
+          records,
+          filledPhotoIds,
+          task.createSubtask(0.5, 0.95),
+        ),
         ...countDeletedGames(transaction, records),
-        filledImageCount,
+        filledImageCount: filledPhotoIds.size,
         missingImageCount: imagePlan.missingImageCount,
       };
     }),

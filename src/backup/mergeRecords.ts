@@ -64,10 +64,14 @@ function mergePhoto(
   return isSkipped ? 'skipped' : mergeLocalRecord(transaction, incoming, stored);
 }
 
-/** Merges `backupRecords`, referenced records first. A stored record is never deleted or undeleted. */
+/**
+ * Merges `backupRecords`, referenced records first. A stored record is never deleted or undeleted.
+ * The photos in `filledPhotoIds` have gained an image, so they count as updated.
+ */
 export async function mergeRecords(
   transaction: JournalTransaction,
   backupRecords: LocalRecords,
+  filledPhotoIds: ReadonlySet<string>,
   task: LongTask,
 ): Promise<OutcomeCounts> {
   const records = foldBackupDefault(transaction.journal, backupRecords);
@@ -92,9 +96,10 @@ export async function mergeRecords(
   await mergeList(records.games, task.createSubtask(0.05, 0.3), game =>
     mergeGame(transaction, game),
   );
-  await mergeList(records.photos, task.createSubtask(0.3, 0.95), photo =>
-    mergePhoto(transaction, photo, storedPhotos.get(photo.record.id)),
-  );
+  await mergeList(records.photos, task.createSubtask(0.3, 0.95), photo => {
+    const outcome = mergePhoto(transaction, photo, storedPhotos.get(photo.record.id));
+    return filledPhotoIds.has(photo.record.id) ? 'updated' : outcome;
+  });
   await mergeList(records.attendance, task.createSubtask(0.95, 1), attendance =>
     mergeLocalRecord(
       transaction,

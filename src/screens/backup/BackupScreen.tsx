@@ -13,13 +13,16 @@ import { BackupResult } from './BackupResult';
 import { ContentCounts } from './ContentCounts';
 import { useBackupEstimate } from './useBackupEstimate';
 import { useBackupExport } from './useBackupExport';
+import { useRunningTaskGuard } from './useRunningTaskGuard';
 
 export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactElement {
   const { lastBackupAt } = useJournal('profile').profile;
   const { formatDateTime } = useDateFormat();
   const estimate = useBackupEstimate();
   const backupExport = useBackupExport();
-  const { summary, failure } = backupExport;
+  const { summary, failure, isRunning } = backupExport;
+
+  useRunningTaskGuard(isRunning, 'Stop backing up?');
 
   if (summary) {
     return (

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
-import { ProgressPanel } from '@/components/ProgressPanel';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackScreenProps } from '@/navigation/routes';
+import { ProgressScreen } from '@/screens/backup/ProgressScreen';
+import { useRunningTaskGuard } from '@/screens/backup/useRunningTaskGuard';
 
 import { BackupPreview } from './BackupPreview';
 import { RestoreResult } from './RestoreResult';
@@ -14,7 +15,9 @@ import { useRestore } from './useRestore';
 
 export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>): ReactElement {
   const restore = useRestore();
-  const { backup, summary, failure, isRunning, progress } = restore;
+  const { backup, summary, failure, isRunning, isRestoring } = restore;
+
+  useRunningTaskGuard(isRunning && isRestoring, 'Stop restoring?');
 
   if (summary) {
     return (
@@ -24,16 +27,8 @@ export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>): Reac
     );
   }
   if (isRunning) {
-    return (
-      <ScrollScreen key="progress">
-        <ProgressPanel
-          title={restore.isRestoring ? 'Restoring your journal' : 'Checking the backup'}
-          detail="Keep Bleacherbook open."
-          progress={progress}
-          onCancel={restore.cancelTask}
-        />
-      </ScrollScreen>
-    );
+    const title = isRestoring ? 'Restoring your journal' : 'Checking the backup';
+    return <ProgressScreen illustration="box" title={title} task={restore} />;
   }
   if (backup) {
     return (
@@ -47,6 +42,9 @@ export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>): Reac
     <ScrollScreen
       footer={<Button label="Choose a backup" icon={FolderOpen} onPress={restore.pickBackup} />}>
       {failure && <Notice tone="error" {...failure} />}
+      {isRestoring && !failure && (
+        <Notice title="Restore cancelled" message="No game was changed." />
+      )}
       <EmptyState
         illustration="box"
         title="Bring back your journal"

@@ -24,7 +24,7 @@ const FAILURE_TITLES: Record<RestoreMode, string> = {
 };
 
 export function useRestore(): Restore {
-  const { backupActions } = useStores();
+  const { backupActions, journalStore } = useStores();
   const confirmAction = useConfirmation();
   const { runTask, ...taskState } = useLongTask();
   const [backup, setBackup] = useState<OpenedBackup | null>(null);
@@ -70,7 +70,8 @@ export function useRestore(): Restore {
       restoredBackupRef.current = backup;
       setIsRestoring(true);
       setBackup(null);
-      setSummary(await backupActions.restoreBackup(backup, mode, task));
+      const { batchUpdates } = journalStore.getState();
+      setSummary(await batchUpdates(() => backupActions.restoreBackup(backup, mode, task)));
     });
   }
 
