@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getCollectionSubpath } from '@/domain/cloud/paths';
 
-import { chooseOption, enterText, openSetting, pressButton } from '../support/editorSteps';
+import {
+  chooseOption,
+  enterText,
+  openSetting,
+  pressBack,
+  pressButton,
+} from '../support/editorSteps';
 import { renderDeviceApp } from '../support/emulators/renderDeviceApp';
 import { startDevice, startSharedCollection, TestDevice } from '../support/emulators/TestDevice';
 import { readDocuments } from '../support/emulators/unrestrictedFirestore';
@@ -44,6 +50,18 @@ it('signs the owner in, then shares the default collection that the account alre
   expect(await readDocuments(path)).toHaveLength(2);
 });
 
+it('warns that new games go to the default collection, and to no other', async () => {
+  const owner = await startDevice();
+  await owner.logGame();
+  await owner.actions.createCollection('Family');
+
+  await openShareSheet(owner, 'My games');
+  expect(screen.getByRole('alert')).toHaveTextContent(/New games go here/);
+  await pressBack();
+  await pressButton('Share Family');
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
 describe('after the share sheet is cancelled', () => {
   let shareSheet;
 
@@ -60,7 +78,7 @@ describe('after the share sheet is cancelled', () => {
   it('revokes an invitation that the owner discards', async () => {
     await pressDialogButton('Discard invitation');
     await screen.findByText('Private');
-    await waitFor(() => expect(screen.queryByText('Open invitation')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Open invitation')).not.toBeOnTheScreen());
   });
 
   it('shares the same invitation again', async () => {

@@ -9,7 +9,12 @@ import {
   pressBack,
   pressButton,
 } from '../../support/editorSteps';
-import { buildCollection, buildGame, buildPhoto } from '../../support/recordFactories';
+import {
+  buildCollection,
+  buildGame,
+  buildParticipant,
+  buildPhoto,
+} from '../../support/recordFactories';
 import { renderSeededApp } from '../../support/renderSeededApp';
 import { findDialog, pressDialogButton } from '../../support/systemDialogs';
 
@@ -88,13 +93,40 @@ it('hides the sharing controls in a build without a cloud', async () => {
   expect(screen.queryByRole('button', { name: /^(Share|Leave|Join)/ })).not.toBeOnTheScreen();
 });
 
-it('shows a participant their role, with Leave as the only action', async () => {
+it('shows a participant their role, with no action of the owner', async () => {
   await renderCollections(buildSharedRecords('editor'), SIGNED_OUT_CLOUD);
 
   expect(screen.getByText('Editor')).toBeOnTheScreen();
   expect(screen.getByText('Shared')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: / Family$/ })).toHaveAccessibleName('Leave Family');
+  expect(screen.getByRole('button', { name: 'Leave Family' })).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /^(Share|Rename|Delete) Family$/ }),
+  ).not.toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Share My games' })).toBeOnTheScreen();
+});
+
+describe('for a viewer', () => {
+  beforeEach(() => {
+    const participant = [
+      { ...buildParticipant('family', 'owner', 'owner'), displayLabel: 'Olive' },
+      { ...buildParticipant('family', 'me', 'viewer'), displayLabel: 'Sam' },
+      { ...buildParticipant('family', 'jo', 'editor'), displayLabel: 'Jo', status: 'removed' },
+    ];
+    return renderCollections(buildSharedRecords('viewer', { participant }), SIGNED_OUT_CLOUD);
+  });
+
+  it('names the owner of a shared collection', () => {
+    expect(screen.getByText('Shared by Olive')).toBeOnTheScreen();
+  });
+
+  it('lists its current members, read-only', async () => {
+    await pressButton('People Family');
+
+    expect(screen.getByText('Olive')).toBeOnTheScreen();
+    expect(screen.getByText('Sam (you)')).toBeOnTheScreen();
+    expect(screen.queryByText('Jo')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(Olive|Sam)/ })).not.toBeOnTheScreen();
+  });
 });
 
 it('tells a signed-out participant to sign in before leaving', async () => {

@@ -1,6 +1,6 @@
 import { getInvitationExpiry } from '../cloud/invitations';
 import type { Journal } from '../journal';
-import type { Participant } from '../records';
+import type { Collection, Participant } from '../records';
 import { getParticipantId } from '../roles';
 import { compareStrings } from '../text';
 
@@ -23,6 +23,14 @@ export function listInvitees(
     ...invitees.filter(({ status }) => status === 'active'),
     ...invitees.filter(({ status }) => status === 'invited'),
   ];
+}
+
+/** Returns undefined for a collection that was never shared, or until its participants download. */
+export function findOwnerParticipant(
+  { participants }: Pick<Journal, 'participants'>,
+  { id, ownerUserId }: Collection,
+): Participant | undefined {
+  return ownerUserId === null ? undefined : participants.get(getParticipantId(id, ownerUserId));
 }
 
 export function isExpiredInvitation({ status, invitedAt }: Participant, time: number): boolean {

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -12,16 +13,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CollectionSummary, SyncState } from '@/domain/collectionSummaries';
 import type { Role } from '@/domain/records';
+import { findOwnerParticipant } from '@/domain/sharing/participants';
+import { ROLE_LABELS } from '@/domain/sharing/sharingText';
+import { useJournal } from '@/hooks/useJournal';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme';
 
 import { StatusTag, type StatusTagProps } from './StatusTag';
 
-const ROLE_TAGS: Record<Role, StatusTagProps> = {
-  owner: { label: 'Owner', icon: Crown },
-  editor: { label: 'Editor', icon: Pencil },
-  viewer: { label: 'Viewer', icon: Eye },
-};
+const ROLE_ICONS: Record<Role, LucideIcon> = { owner: Crown, editor: Pencil, viewer: Eye };
 
 const SYNC_STATE_TAGS: Record<SyncState, StatusTagProps> = {
   local: { label: 'On this phone', icon: Smartphone },
@@ -33,15 +33,17 @@ const SYNC_STATE_TAGS: Record<SyncState, StatusTagProps> = {
 export function CollectionStatus({ summary }: { summary: CollectionSummary }): ReactElement {
   const { cloud } = useServices();
   const { collection, role, syncState } = summary;
+  const owner = findOwnerParticipant(useJournal('participants'), collection);
+  const sharedLabel = owner && role !== 'owner' ? `Shared by ${owner.displayLabel}` : 'Shared';
 
   return (
     <View style={styles.tags}>
       {collection.isShared ? (
-        <StatusTag label="Shared" icon={Users} background="primaryContainer" />
+        <StatusTag label={sharedLabel} icon={Users} background="primaryContainer" />
       ) : (
         <StatusTag label="Private" icon={Lock} />
       )}
-      <StatusTag {...ROLE_TAGS[role]} />
+      <StatusTag label={ROLE_LABELS[role]} icon={ROLE_ICONS[role]} />
       {cloud && <StatusTag {...SYNC_STATE_TAGS[syncState]} />}
     </View>
   );

@@ -19,13 +19,16 @@ export function StatusTag({
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
       <Icon size={14} color={colors.text} />
-      <AppText variant="caption">{label}</AppText>
+      <AppText variant="caption" numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tag: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -33,4 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.sm,
   },
+  label: { flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ export function InvitationTicket({ preview }: { preview: InvitationPreview }): R
         <AppText variant="overline" color="primary">
           Admit one
         </AppText>
-        <AppText role="heading" variant="largeTitle">
+        <AppText role="heading" variant="title">
           {collectionName}
         </AppText>
       </View>

@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ListGroup } from '@/components/ListGroup';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useJournal } from '@/hooks/useJournal';
+
+import { PhotoNotificationRow } from '../settings/PhotoNotificationRow';
 
 interface JoinedStepProps {
   collectionId: string;
@@ -26,8 +29,11 @@ export function JoinedStep({ collectionId, collectionName }: JoinedStepProps): R
       <EmptyState
         illustration="people"
         title={`You joined “${collectionName}”`}
-        message="Its games appear in your journal as they sync. One that someone else added counts in your stats once you turn on “I was there”."
+        message="Turn on “I was there” on a game to count it in your stats."
       />
+      <ListGroup>
+        <PhotoNotificationRow />
+      </ListGroup>
     </ScrollScreen>
   );
 }

@@ -20,7 +20,7 @@ export function PhotoNotificationRow(): ReactElement | null {
   return status === 'signedIn' ? (
     <NotificationSwitchRow
       {...rowProps}
-      subtitle="When someone adds photos to a shared collection. If the app is closed, you’re told when you open it."
+      subtitle="Tells you who added photos, next time the app is open"
       value={profile.notifyOnSharedPhotos}
     />
   ) : (

@@ -17,7 +17,7 @@ export function useAccountDeletion(): AccountDeletion {
     const isConfirmed = await confirmAction({
       title: 'Delete your account?',
       message:
-        'Your own collections are downloaded to this phone and erased from the server, so the people you share them with lose them. You leave the collections that others share with you. This can’t be undone.',
+        'Your own collections are downloaded to this phone and erased from the server, so the people you share them with lose them. You leave the collections that others share with you, and what you added stays there. This can’t be undone.',
       confirmLabel: 'Delete account',
     });
     if (isConfirmed) {

@@ -9,6 +9,7 @@ import type { Participant } from '@/domain/records';
 import { isExpiredInvitation } from '@/domain/sharing/participants';
 import { ROLE_LABELS } from '@/domain/sharing/sharingText';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useJournal } from '@/hooks/useJournal';
 import { useServices } from '@/hooks/useServices';
 import { colors, radius } from '@/theme';
 
@@ -20,13 +21,14 @@ interface ParticipantRowProps {
 export function ParticipantRow({ participant, onPress }: ParticipantRowProps): ReactElement {
   const { clock } = useServices();
   const { formatDateTime } = useDateFormat();
-  const { displayLabel, invitedAt, role, status } = participant;
+  const { profile } = useJournal('profile');
+  const { displayLabel, invitedAt, role, status, userId } = participant;
 
   if (status === 'active') {
     return (
       <ListRow
-        title={displayLabel}
-        subtitle={`${ROLE_LABELS[role]} · Joined`}
+        title={userId === profile.accountUserId ? `${displayLabel} (you)` : displayLabel}
+        subtitle={role === 'owner' ? ROLE_LABELS.owner : `${ROLE_LABELS[role]} · Joined`}
         leading={<TeamAvatar name={displayLabel} />}
         onPress={onPress}
       />

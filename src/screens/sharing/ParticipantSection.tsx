@@ -4,40 +4,40 @@ import { useState, type ReactElement } from 'react';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import { TeamAvatar } from '@/components/TeamAvatar';
 import { INVITATION_VALIDITY_DAY_COUNT } from '@/domain/cloud/invitations';
-import { listInvitees, suggestDisplayLabel } from '@/domain/sharing/participants';
+import type { Collection } from '@/domain/records';
+import { findOwnerParticipant, listInvitees } from '@/domain/sharing/participants';
+import { ROLE_LABELS } from '@/domain/sharing/sharingText';
 import { useJournal } from '@/hooks/useJournal';
 
 import { ParticipantRow } from './ParticipantRow';
 import { ParticipantSheet } from './ParticipantSheet';
 
 interface ParticipantSectionProps {
-  collectionId: string;
+  collection: Collection;
   isEditable: boolean;
 }
 
 export function ParticipantSection({
-  collectionId,
+  collection,
   isEditable,
 }: ParticipantSectionProps): ReactElement {
   const journal = useJournal('participants', 'profile');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const invitees = listInvitees(journal, collectionId);
+  const invitees = listInvitees(journal, collection.id);
   const selectedInvitee = invitees.find(({ id }) => id === selectedId);
-  const ownerLabel = suggestDisplayLabel(journal, collectionId);
+  const owner = findOwnerParticipant(journal, collection);
 
   return (
     <Section
       title="People"
       footnote={`Each invitation link admits one person and lasts ${INVITATION_VALIDITY_DAY_COUNT} days.`}>
       <ListGroup>
-        <ListRow
-          title={ownerLabel ? `${ownerLabel} (you)` : 'You'}
-          subtitle="Owner"
-          icon={Crown}
-          leading={ownerLabel ? <TeamAvatar name={ownerLabel} /> : undefined}
-        />
+        {owner ? (
+          <ParticipantRow participant={owner} />
+        ) : (
+          <ListRow title="You" subtitle={ROLE_LABELS.owner} icon={Crown} />
+        )}
         {invitees.map(invitee => (
           <ParticipantRow
             key={invitee.id}

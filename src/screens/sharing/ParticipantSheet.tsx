@@ -50,17 +50,15 @@ export function ParticipantSheet({ participant, onClose }: ParticipantSheetProps
         'The collection leaves their phone the next time it syncs. The games and photos they added stay here.',
       confirmLabel: 'Remove',
     };
-    if (await confirmAction(isInvitation ? REVOCATION_CONFIRMATION : removalConfirmation)) {
-      await sharingActions.removeParticipant(reference);
-      onClose();
-    }
-  }
-
-  function removeParticipant(): void {
     const failureTitle = isInvitation
       ? 'Couldn’t withdraw the invitation'
       : `Couldn’t remove ${displayLabel}`;
-    removal.runAction(failureTitle, confirmRemoval);
+    if (await confirmAction(isInvitation ? REVOCATION_CONFIRMATION : removalConfirmation)) {
+      await removal.runAction(failureTitle, async () => {
+        await sharingActions.removeParticipant(reference);
+        onClose();
+      });
+    }
   }
 
   return (
@@ -84,7 +82,7 @@ export function ParticipantSheet({ participant, onClose }: ParticipantSheetProps
         variant="destructive"
         label={isInvitation ? 'Withdraw invitation' : 'Remove from collection'}
         isBusy={removal.isRunning}
-        onPress={removeParticipant}
+        onPress={confirmRemoval}
       />
     </Sheet>
   );

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { OptionRow } from '@/components/OptionRow';
 import type { InvitedRole } from '@/domain/cloud/invitations';
 import type { Role } from '@/domain/records';
@@ -21,20 +22,24 @@ interface RolePickerProps {
 
 export function RolePicker({ value, onChange }: RolePickerProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Role" style={styles.group}>
-      {ROLE_OPTIONS.map(({ role, icon }) => (
-        <OptionRow
-          key={role}
-          option={{ label: ROLE_LABELS[role], description: ROLE_DESCRIPTIONS[role], icon }}
-          isSelected={role === value}
-          onPress={() => onChange(role)}
-        />
-      ))}
+    <View style={styles.field}>
+      <AppText variant="label">Their role</AppText>
+      <View role="radiogroup" aria-label="Their role" style={styles.group}>
+        {ROLE_OPTIONS.map(({ role, icon }) => (
+          <OptionRow
+            key={role}
+            option={{ label: ROLE_LABELS[role], description: ROLE_DESCRIPTIONS[role], icon }}
+            isSelected={role === value}
+            onPress={() => onChange(role)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
   // Cancels the margin of `OptionRow`.
   group: { marginHorizontal: -spacing.sm },
 });

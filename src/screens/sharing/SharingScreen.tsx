@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SignInPrompt } from '@/components/signIn/SignInPrompt';
+import { findDefaultCollection } from '@/domain/collections';
 import { findShareableCollection } from '@/domain/sharing/findShareableCollection';
 import { SHARING_OFFLINE_MESSAGE } from '@/domain/sharing/sharingText';
 import { useAccount } from '@/hooks/useAccount';
@@ -62,7 +63,13 @@ export function SharingScreen({ navigation, route }: StackScreenProps<'Sharing'>
         <Notice tone="warning" title="You’re offline" message={SHARING_OFFLINE_MESSAGE} />
       )}
       <CollectionNote collection={collection} />
-      <ParticipantSection collectionId={collection.id} isEditable={isOnline} />
+      {collection.id === findDefaultCollection(journal)?.id && (
+        <Notice
+          tone="warning"
+          message="New games go here unless you choose another collection, so the people you invite see those too."
+        />
+      )}
+      <ParticipantSection collection={collection} isEditable={isOnline} />
       {isInviting && (
         <InviteSheet collectionId={collection.id} onClose={() => setIsInviting(false)} />
       )}
