@@ -126,7 +126,7 @@ it('imports an export as the same games on another device, and as none on the sa
 
 const mutatedFileArbitrary = fc
   .tuple(
-    fc.constantFrom('groundhopping', 'ballparks', 'box-scores', 'fixture-list'),
+    fc.constantFrom('groundhopping', 'ballparks', 'box-scores', 'fixture-list', 'team-log'),
     fc.array(fc.tuple(fc.nat(300), fc.nat(12), fc.oneof(text, fc.uint8Array({ maxLength: 1 }))), {
       maxLength: 4,
     }),

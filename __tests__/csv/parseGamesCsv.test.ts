@@ -37,6 +37,7 @@ describe('sample files', () => {
       'fixture-list.csv',
       ['2018-03-03 Oakby Town 2-1 Fenwick', '2018-04-21 Fenwick 0-3 Oakby Town'],
     ],
+    ['team-log.csv', ['2021-08-14 Oakby Town 2-1 Fenwick', '2021-08-21 Aston Vale 3-0 Oakby Town']],
   ])('reads the games of %s', (name, expected) => {
     const result = parseFixture(name);
     expect(listScoreLines(result)).toEqual(expected);
@@ -151,6 +152,7 @@ describe('rows', () => {
       [',Terns,Mules', 'The date is missing.'],
       ['spring 2004,Terns,Mules', '“spring 2004” isn’t a date'],
       ['1700-01-01,Terns,Mules', 'from 1850 to 2199'],
+      ['2020-03-07,"""",Mules', 'A cell has a ditto mark.'],
       ['2020-03-07,Terns', 'The away team is missing.'],
       ['2020-03-07,Terns, TÉRNS', 'The two teams must be different.'],
       [
@@ -212,7 +214,7 @@ describe('rows', () => {
   it('appends unread score text to the notes and counts it', () => {
     expect(parseLines([HEADER, '2020-03-07,Terns,Mules,Abandoned,Fog'])).toMatchObject({
       games: [{ homeScore: null, awayScore: null, notes: 'Fog\nAbandoned' }],
-      unreadScoreCount: 1,
+      unreadScores: [{ lineNumber: 2, text: 'Abandoned' }],
     });
   });
 

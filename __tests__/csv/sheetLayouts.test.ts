@@ -22,6 +22,7 @@ describe('the log of one team', () => {
     ['Opposition,F,A', 'Mules (H),2,1', 'Elk (a),0,3'],
     ['Game,Opponent,Result', '1,vs. Mules,W 2-1', '2,@Elk,L 3-0'],
     ['Opponent,Result', 'Mules,W 2-1', 'at Elk,L 0-3'],
+    ['Opponent,Result', 'vs #4 Mules,W2-1', '@ (12) Elk,0-3 (L)'],
     [',Opponent,,Tm,Opp', ',Mules,W,2,1', '@,Elk,L,0,3'],
     ['Home,Away,Result', 'Terns,Mules,W 2-1', 'Elk,Terns,L 0-3'],
     ['Home,Away,For,Against', 'Terns,Mules,2,1', 'Elk,Terns,0,3'],
@@ -33,9 +34,16 @@ describe('the log of one team', () => {
 
   it.each([
     ['Tm,,Opp,R,RA', 'Terns,,Mules,2,1', 'Terns,@,Elk,3,0'],
+    ['Team 1,,Team 2,Pts,Pts', 'Terns,vs,Mules,2,1', 'Terns,@,Elk,3,0'],
     ['Winner/tie,,Loser/tie,Pts,Pts', 'Terns,,Mules,2,1', 'Terns,@,Elk,3,0'],
   ])('takes the team from its column under the header %s', (header, ...rows) => {
     expect(listScoreLines(parseSheet(header, rows))).toEqual(['Terns 2-1 Mules', 'Elk 0-3 Terns']);
+  });
+
+  it.each(['At Sierra', 'V. Serra'])('finds no marker in the name %s', name => {
+    expect(parseSheet('Opponent,H/A', [`${name},H`], OWN_TEAM).games).toMatchObject([
+      { awayTeamName: name },
+    ]);
   });
 
   it('parses no row until options.ownTeam is given', () => {
@@ -60,7 +68,7 @@ describe('the log of one team', () => {
     expect(parseSheet(`Home,Away,${header}`, [`Elk,Terns,${cells}`])).toMatchObject({
       games: [{ homeScore: null, awayScore: null, notes }],
       hasUnnamedResults: true,
-      unreadScoreCount: 1,
+      unreadScores: [{ text: notes }],
     });
   });
 });
@@ -110,6 +118,12 @@ describe('both teams in one cell', () => {
     ['Eck 96 - 1. FC Aue', 'Eck 96 null-null 1. FC Aue'],
   ])('reads %s', (cell, expected) => {
     expect(listScoreLines(parseSheet('Match', [cell]))).toEqual([expected]);
+  });
+
+  it('rejects a cell with a title before the teams', () => {
+    expect(parseSheet('Match', ['Game 3: Mules @ Terns']).rejectedRows).toEqual([
+      { lineNumber: 2, cause: expect.stringContaining('doesn’t name two teams') },
+    ]);
   });
 
   it.each([

@@ -116,7 +116,16 @@ describe('import', () => {
   it('offers nothing to import when the journal has every game', async () => {
     await openFile('Date,Home,Away\n2026-05-30,Gulls,Owls', { game: [buildGame()] });
     await pressButton('Continue');
-    expect(await screen.findByRole('button', { name: 'Nothing new to import' })).toBeDisabled();
+    await pressButton('Finish');
+    expect(await screen.findByText('Nothing new to import')).toBeOnTheScreen();
+  });
+
+  it('sets the season start of every new league at once', async () => {
+    await openFile('Date,Home,Away,League\n2020-03-07,Terns,Elk,Cup\n2020-03-08,Elk,Terns,Shield');
+    await pressButton('Continue');
+    await pressButton('Set all at once');
+    await pressButton('August');
+    expect((await screen.findAllByText('Starts in August')).length).toBe(2);
   });
 
   it('says how to save a file that is not UTF-8', async () => {

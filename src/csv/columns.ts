@@ -33,7 +33,7 @@ export const COLUMNS = {
     label: 'Opponent',
     aliases: 'opponents, opposition, opp, loser tie, gegner, adversaire, rival',
   },
-  ownSide: { label: 'Home or away', aliases: 'home away, h a, h a n, heim auswärts' },
+  ownSide: { label: 'Home or away', aliases: 'home away, h a, h a n, ven, heim auswärts' },
   score: {
     label: 'Score',
     aliases: `final score, full time score, ft score, score ft, score line, ft, full time, result,

@@ -14,8 +14,8 @@ export interface ParsedRows {
   /** In file order. */
   games: CsvGame[];
   rejectedRows: RejectedRow[];
-  /** How many of `games` are unscored because their score text moved to the notes. */
-  unreadScoreCount: number;
+  /** The score cells whose text moved to the notes, leaving their games unscored. */
+  unreadScores: { lineNumber: number; text: string }[];
   hasUnnamedResults: boolean;
   /** The first ambiguous score that depends on the score order, or else the first of any. */
   scoreExample: OrderedScore | null;
@@ -56,7 +56,7 @@ export function* parseDataRows(
   const parsedRows: ParsedRows = {
     games: [],
     rejectedRows: [],
-    unreadScoreCount: 0,
+    unreadScores: [],
     hasUnnamedResults: false,
     scoreExample: null,
   };
@@ -67,7 +67,9 @@ export function* parseDataRows(
     } else {
       const { scoreExample } = parsedRows;
       parsedRows.games.push(result.game);
-      parsedRows.unreadScoreCount += Number(result.hasUnreadScore);
+      if (result.unreadScoreText !== '') {
+        parsedRows.unreadScores.push({ lineNumber: row.lineNumber, text: result.unreadScoreText });
+      }
       parsedRows.hasUnnamedResults ||= result.hasUnnamedResult;
       if (!scoreExample || (result.orderedScore?.isAmbiguous && !scoreExample.isAmbiguous)) {
         parsedRows.scoreExample = result.orderedScore;

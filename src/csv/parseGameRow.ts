@@ -49,14 +49,16 @@ export interface OrderedScore {
 
 export interface AcceptedRow {
   game: CsvGame;
-  /** Whether a score cell held text from which no score could be read. */
-  hasUnreadScore: boolean;
+  /** The text of a score cell from which no score could be read, or an empty string. */
+  unreadScoreText: string;
   /** Whether the row has a result, such as "W", that does not say whose it is. */
   hasUnnamedResult: boolean;
   orderedScore: OrderedScore | null;
 }
 
 type CellGetter = (field: CsvField) => string;
+
+const DITTO_PATTERN = /^(?:["“”〃]|''|ditto)$/i;
 
 function readTeams(
   getCell: CellGetter,
@@ -111,6 +113,10 @@ export function parseGameRow(
   if ('cause' in teams) {
     return teams;
   }
+  const names = [teams.homeName, teams.awayName, getCell('league'), getCell('venue')];
+  if (!isExport && names.some(name => DITTO_PATTERN.test(name))) {
+    return { cause: 'A cell has a ditto mark. Write the name in full.' };
+  }
   const details = parseDetails(getCell);
   if ('cause' in details) {
     return details;
@@ -147,7 +153,7 @@ export function parseGameRow(
   const isAmbiguous = teams.firstSide === 'away' || winnerCell !== '';
   return {
     game,
-    hasUnreadScore: scores.remark !== '' && scores.homeScore === '',
+    unreadScoreText: scores.homeScore === '' ? scores.remark : '',
     hasUnnamedResult:
       teams.ownSide === null &&
       !teams.inlineScore &&

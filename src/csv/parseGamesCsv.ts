@@ -62,7 +62,7 @@ function detectBlankValues(
     rows.some(({ cells }) => isMatch(getMappedCell(cells, columnMapping, field).trim()));
   const sideField = 'ownSide' in columnMapping ? 'ownSide' : 'opponent';
   return {
-    unmarkedSide: hasCell(sideField, cell => /^(@|at\b)/i.test(cell)) ? 'home' : null,
+    unmarkedSide: hasCell(sideField, cell => /^(@|at\b)/.test(cell)) ? 'home' : null,
     isUnmarkedGameMissed:
       !isExportMapping(columnMapping) && hasCell('isAttended', isAttendedMarker),
   };

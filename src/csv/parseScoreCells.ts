@@ -42,7 +42,12 @@ const QUALIFIER_PATTERN = new RegExp(
 const PUNCTUATION_PATTERN = /^[ ()[\].,;*]*$/;
 const WIN_OR_LOSS = '(w|win|wins|won)|(l|loss|lose|lost)';
 const RESULT_PATTERN = new RegExp(`^(?:(.*) )?(?:${WIN_OR_LOSS}|d|draw|drew|t|tie|tied)[ ,:(]*$`);
-const UNNAMED_RESULT_PATTERN = new RegExp(String.raw`^(?:${WIN_OR_LOSS})[ ,:(]*(?:\d|$)`, 'i');
+const UNNAMED_RESULT_PATTERN = new RegExp(
+  String.raw`^(?:${SCORE_PAIR} \(?)?(?:${WIN_OR_LOSS})[ ,:()]*(?:\d|$)`,
+  'i',
+);
+/** Captures the letter and the score of "W2-1", or the score and the letter of "2-1 (W)". */
+const RESULT_LETTER_PATTERN = /^([wldt])(\d.*)$|^(\d+ ?\D ?\d+) \(?([wldt])\)?$/i;
 const NUMBER_PATTERN = /^[-+−]?\d+(?:[.,]\d+)?$/;
 /** "1 (4)": one side's score and shoot-out score. */
 const SIDE_SHOOTOUT_PATTERN = /^(\d+)\s?\((\d+)\)$/;
@@ -58,7 +63,7 @@ export function removeZeroFraction(cell: string): string {
   return cell.replace(/^(\d+)[.,]00?$/, '$1');
 }
 
-/** Returns whether `cell` starts with a win or loss that names no team, as "W 2-1" does. */
+/** Returns whether `cell` has a win or loss that names no team, as "W 2-1" does. */
 export function hasUnnamedResult(cell: string): boolean {
   return UNNAMED_RESULT_PATTERN.test(cell);
 }
@@ -130,6 +135,7 @@ export function parseCombinedScore(
   const text = normalizeWhitespace(normalizeDigits(cell))
     .replace(TEXT_MARKER_PATTERN, '$1$2')
     .replace(DURATION_PATTERN, '$1')
+    .replace(RESULT_LETTER_PATTERN, '$1$4 $2$3')
     .replace(ENCLOSING_SHOOTOUT_PATTERN, '$2-$3 ($1-$4 pens)');
   const match = text.length <= MAX_SCORE_CELL_LENGTH && SCORE_PATTERN.exec(text);
   if (!match) {

@@ -37,8 +37,12 @@ const RESIDUAL_SCORE_PATTERN = new RegExp(
 /** At a neutral venue, the sheet's own team counts as the home team. */
 const HOME_MARKER_PATTERN = /^(?:h|home|vs?\.?|heim|dom(?:icile)?|casa|local|n|neutral)$/;
 const AWAY_MARKER_PATTERN = /^(?:a|away|@|at|road|auswarts|ext(?:erieur)?|fuera|visitante)$/;
-/** Captures the markers and the name in "@ Owls", "vs. Owls" and "Owls (A)". */
-const OPPONENT_PATTERN = /^(@|(?:at|vs?\.?) )? ?(.*?)(?: ?\(([han]|home|away)\))?$/i;
+/**
+ * Captures the markers and the name in "@ Owls", "vs. #4 Owls" and "Owls (A)". It is case-sensitive,
+ * since "At" and "V." also abbreviate the first word of a name.
+ */
+const OPPONENT_PATTERN =
+  /^(@|(?:at|v|[Vv][Ss])\.? )? ?(?:#\d+ |\(\d+\) )?(.*?)(?: ?\(([HANhan]|[Hh]ome|[Aa]way)\))?$/;
 
 /** Reads a cell such as "H", "Away" or "@". */
 export function parseSideMarker(cell: string): Side | null {
@@ -77,7 +81,7 @@ export function parseMatchupCell(cell: string, ownTeamName: string): RowTeams | 
   const text = fullText.replace(INLINE_SCORE_PATTERN, ' v ');
   const separator = MATCHUP_SEPARATORS.find(({ pattern }) => pattern.test(text));
   const names = separator ? text.split(separator.pattern) : [];
-  if (!separator || names.length !== 2 || names.some(name => name.includes('@'))) {
+  if (!separator || names.length !== 2 || names.some(name => /@|: /.test(name))) {
     return {
       cause:
         cell === ''

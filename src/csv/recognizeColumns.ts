@@ -58,7 +58,7 @@ function matchColumn(header: string, example: string): ColumnMatch | undefined {
   // Sports-Reference marks away and neutral games in a column without a header.
   const holdsSides = match
     ? match.field === 'venue' && parseSideMarker(example) !== null
-    : name === '' && ['@', 'N'].includes(example);
+    : name === '' && /^(@|N|at|vs\.?)$/.test(example);
   return holdsSides ? { field: 'ownSide', rank: 1 } : match;
 }
 
@@ -99,6 +99,7 @@ export function recognizeColumns(
   headers: readonly string[],
   examples: readonly string[] = [],
 ): ColumnMapping {
+  const names = headers.map(normalizeHeader);
   const matches = headers.flatMap((header, columnIndex) => {
     const match = matchColumn(header, examples[columnIndex] ?? '');
     return match ? [{ ...match, columnIndex }] : [];
@@ -108,10 +109,17 @@ export function recognizeColumns(
   for (const { field, columnIndex } of matches) {
     mapping[field] ??= columnIndex;
   }
+  // "Team 1" is not the home team if a column of "@" and "vs" follows it.
+  const { homeTeam = -1, ownSide } = mapping;
+  if (ownSide === homeTeam + 1 && /^team[1a]$/.test(names[homeTeam])) {
+    mapping.ownTeam = homeTeam;
+    mapping.opponent = ownSide + 1;
+    delete mapping.homeTeam;
+    delete mapping.homeScore;
+  }
   const teamLayout = findCompleteLayout(mapping, TEAM_LAYOUTS) ?? TEAM_LAYOUTS[0];
   removeOtherLayouts(mapping, TEAM_LAYOUTS, teamLayout);
 
-  const names = headers.map(normalizeHeader);
   // Beside a "Score" column, "Result" says who won.
   const resultIndex = names.indexOf('result');
   if (resultIndex !== -1 && resultIndex !== mapping.score) {

@@ -6,6 +6,7 @@ import { OptionSheet, type Option } from '@/components/OptionSheet';
 import { Section } from '@/components/Section';
 import { areAlternatives, COLUMNS, CSV_FIELDS, type CsvField } from '@/csv/columns';
 import type { ParsedCsv } from '@/csv/parseGamesCsv';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 interface ColumnSectionProps {
   parsedCsv: ParsedCsv;
@@ -34,6 +35,7 @@ const FIELD_HINTS: Partial<Record<CsvField, string>> = {
 
 export function ColumnSection({ parsedCsv, onChange }: ColumnSectionProps): ReactElement {
   const { columns, columnMapping, missingFields } = parsedCsv;
+  const isNarrow = useIsNarrowLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const [editedField, setEditedField] = useState<CsvField | null>(null);
   const mappedFields = CSV_FIELDS.filter(field => field in columnMapping);
@@ -57,14 +59,15 @@ export function ColumnSection({ parsedCsv, onChange }: ColumnSectionProps): Reac
     const { label } = COLUMNS[field];
     const column = columns.find(({ index }) => index === columnMapping[field]);
     const value = column?.name ?? (missingFields.includes(field) ? 'Choose' : 'None');
+    const detail = missingFields.includes(field)
+      ? 'Required'
+      : (column?.example ?? FIELD_HINTS[field]);
     return (
       <ListRow
         key={field}
         title={label}
-        subtitle={
-          missingFields.includes(field) ? 'Required' : (column?.example ?? FIELD_HINTS[field])
-        }
-        value={value}
+        subtitle={isNarrow ? value : detail}
+        value={isNarrow ? undefined : value}
         accessibilityLabel={`${label} column: ${value}`}
         onPress={() => setEditedField(field)}
       />

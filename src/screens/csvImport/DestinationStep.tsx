@@ -1,21 +1,21 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { StatCard } from '@/components/StatCard';
 import type { ParsedCsv } from '@/csv/parseGamesCsv';
 import type { ImportPlan } from '@/csv/planImport';
 import type { League } from '@/domain/records';
 import { formatCount } from '@/domain/text';
-import { spacing } from '@/theme';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { CountCards } from '@/screens/backup/CountCards';
 
 import { CollectionSelect } from './CollectionSelect';
 import { GroupedList } from './GroupedList';
-import { LeagueSeasonRow } from './LeagueSeasonRow';
+import { SeasonStartSheet } from './SeasonStartSheet';
 import type { GameImport } from './useGameImport';
 
 interface DestinationStepProps {
@@ -30,14 +30,19 @@ export function DestinationStep({
   gameImport,
 }: DestinationStepProps): ReactElement {
   const { choices, failure } = gameImport;
+  const { formatDate } = useDateFormat();
+  const [editedLeagues, setEditedLeagues] = useState<League[]>([]);
   const newGameCount = plan.newGames.length;
+  const getStartMonth = (league: League): number =>
+    choices.seasonStartMonths.get(league.name) ?? league.seasonStartMonth;
 
-  function renderLeague({ name, seasonStartMonth }: League): ReactElement {
+  function renderLeague(league: League): ReactElement {
+    const startDate = `2000-${String(getStartMonth(league)).padStart(2, '0')}-01`;
     return (
-      <LeagueSeasonRow
-        leagueName={name}
-        month={choices.seasonStartMonths.get(name) ?? seasonStartMonth}
-        onChange={month => gameImport.setSeasonStartMonth(name, month)}
+      <ListRow
+        title={league.name}
+        subtitle={`Starts in ${formatDate(startDate, 'month')}`}
+        onPress={() => setEditedLeagues([league])}
       />
     );
   }
@@ -49,21 +54,15 @@ export function DestinationStep({
         {gameImport.isInterrupted && (
           <Notice message="Any games added so far stay in your journal. Import again to add the rest." />
         )}
-        <View style={styles.counts}>
-          <StatCard
-            value={newGameCount.toLocaleString('en')}
-            label={newGameCount === 1 ? 'New game' : 'New games'}
-            tone="green"
-            tilt="left"
-            style={styles.count}
-          />
-          <StatCard
-            value={plan.duplicateCount.toLocaleString('en')}
-            label="Already in your journal"
-            tilt="right"
-            style={styles.count}
-          />
-        </View>
+        <CountCards
+          counts={[
+            { label: newGameCount === 1 ? 'New game' : 'New games', count: newGameCount },
+            {
+              label: plan.duplicateCount === 1 ? 'Duplicate' : 'Duplicates',
+              count: plan.duplicateCount,
+            },
+          ]}
+        />
         <CollectionSelect
           value={choices.collectionId}
           onChange={collectionId => gameImport.planImport(parsedCsv, collectionId)}
@@ -71,27 +70,30 @@ export function DestinationStep({
         {plan.newLeagues.length > 0 && (
           <Section
             title="When does each season start?"
+            action={
+              plan.newLeagues.length > 1
+                ? { label: 'Set all at once', onPress: () => setEditedLeagues(plan.newLeagues) }
+                : undefined
+            }
             footnote="These leagues are new to your journal. Keep January for a season that fits in one calendar year."
           />
         )}
       </GroupedList>
       <BottomBar>
         <Button
-          label={
-            newGameCount > 0
-              ? `Import ${formatCount(newGameCount, 'game')}`
-              : 'Nothing new to import'
-          }
+          label={newGameCount > 0 ? `Import ${formatCount(newGameCount, 'game')}` : 'Finish'}
           isBusy={gameImport.isRunning}
-          isDisabled={newGameCount === 0}
           onPress={() => gameImport.importGames(parsedCsv)}
         />
       </BottomBar>
+      {editedLeagues.length > 0 && (
+        <SeasonStartSheet
+          title={editedLeagues.length === 1 ? editedLeagues[0].name : 'Every new league'}
+          month={getStartMonth(editedLeagues[0])}
+          onChange={month => gameImport.setSeasonStartMonth(editedLeagues, month)}
+          onClose={() => setEditedLeagues([])}
+        />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', gap: spacing.lg },
-  count: { flex: 1 },
-});

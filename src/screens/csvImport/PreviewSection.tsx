@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Section } from '@/components/Section';
 import type { CsvGame } from '@/csv/CsvGame';
+import { formatNumber } from '@/domain/text';
 import { spacing } from '@/theme';
 
 import { PreviewCard } from './PreviewCard';
@@ -33,7 +34,7 @@ export function PreviewSection({ games }: { games: readonly CsvGame[] }): ReactE
             color="textSecondary"
             align="center"
             style={styles.position}>
-            {`Game ${(index + 1).toLocaleString('en')} of ${games.length.toLocaleString('en')}`}
+            {`Game ${formatNumber(index + 1)} of ${formatNumber(games.length)}`}
           </AppText>
           <IconButton
             icon={ChevronRight}

@@ -23,7 +23,11 @@ export function ResultStep({ summary, rejectedRows, onDone }: ResultStepProps): 
     <Screen>
       <RejectedRowList rows={rejectedRows}>
         <ResultHeading
-          title={`${formatCount(summary.addedCount, 'game')} imported`}
+          title={
+            summary.addedCount > 0
+              ? `${formatCount(summary.addedCount, 'game')} imported`
+              : 'Nothing new to import'
+          }
           message={describeSummary(summary)}
         />
         {rejectedRows.length > 0 && (

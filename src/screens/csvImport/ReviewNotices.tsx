@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { getExcerpt } from '@/csv/cellText';
 import type { ParsedCsv } from '@/csv/parseGamesCsv';
 import { formatCount } from '@/domain/text';
 
@@ -11,7 +12,7 @@ import { RejectedRowList } from './RejectedRowList';
 /** Says which rows and scores the import would leave out. */
 export function ReviewNotices({ parsedCsv }: { parsedCsv: ParsedCsv }): ReactElement {
   const [isListOpen, setIsListOpen] = useState(false);
-  const { games, rejectedRows, unreadScoreCount } = parsedCsv;
+  const { games, rejectedRows, unreadScores } = parsedCsv;
   const rejectionTitle = `${formatCount(rejectedRows.length, 'row')} can’t be imported`;
 
   return (
@@ -31,10 +32,10 @@ export function ReviewNotices({ parsedCsv }: { parsedCsv: ParsedCsv }): ReactEle
           }
         />
       )}
-      {unreadScoreCount > 0 && (
+      {unreadScores.length > 0 && (
         <Notice
-          title={`${formatCount(unreadScoreCount, 'score isn’t', 'scores aren’t')} clear`}
-          message="Text such as “W” or “abandoned” goes into the game’s notes, and the game has no score."
+          title={`${formatCount(unreadScores.length, 'score isn’t', 'scores aren’t')} clear`}
+          message={`Text such as “${getExcerpt(unreadScores[0].text)}” on line ${unreadScores[0].lineNumber} goes into the game’s notes, and the game has no score.`}
         />
       )}
       {isListOpen && (

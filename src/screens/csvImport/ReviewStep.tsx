@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ProgressPanel } from '@/components/ProgressPanel';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { getExcerpt } from '@/csv/cellText';
 
 import { ColumnSection } from './ColumnSection';
 import { PreviewSection } from './PreviewSection';
@@ -55,7 +56,7 @@ export function ReviewStep({ parsedFile, review, gameImport }: ReviewStepProps):
     <ScrollScreen footer={footer}>
       <ListGroup>
         <ListRow
-          title={file.fileName}
+          title={getExcerpt(file.fileName)}
           subtitle="Choose another file"
           icon={FileSpreadsheet}
           onPress={review.pickFile}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ImportSummary } from '@/csv/importGames';
 import type { ParsedCsv } from '@/csv/parseGamesCsv';
 import type { ImportChoices, ImportPlan } from '@/csv/planImport';
+import type { League } from '@/domain/records';
 import { useLongTask, type LongTaskState } from '@/hooks/useLongTask';
 import { useStores } from '@/hooks/useStores';
 
@@ -16,7 +17,7 @@ export interface GameImport extends Omit<LongTaskState, 'runTask'> {
   isInterrupted: boolean;
   planImport: (parsedCsv: ParsedCsv, collectionId: string | null) => Promise<void>;
   discardPlan: () => void;
-  setSeasonStartMonth: (leagueName: string, month: number) => void;
+  setSeasonStartMonth: (leagues: League[], month: number) => void;
   importGames: (parsedCsv: ParsedCsv) => Promise<void>;
 }
 
@@ -39,11 +40,10 @@ export function useGameImport(): GameImport {
     });
   }
 
-  function setSeasonStartMonth(leagueName: string, month: number): void {
-    setChoices({
-      ...choices,
-      seasonStartMonths: new Map(choices.seasonStartMonths).set(leagueName, month),
-    });
+  function setSeasonStartMonth(leagues: League[], month: number): void {
+    const seasonStartMonths = new Map(choices.seasonStartMonths);
+    leagues.forEach(league => seasonStartMonths.set(league.name, month));
+    setChoices({ ...choices, seasonStartMonths });
   }
 
   function importGames(parsedCsv: ParsedCsv): Promise<void> {

@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import type { SyncedKind } from '@/domain/records';
+import { formatNumber } from '@/domain/text';
 import { ResultHeading } from '@/screens/backup/ResultHeading';
 
 import { listRestoreNotes } from './restoreText';
@@ -28,7 +29,7 @@ const ROWS: { kind: SyncedKind; title: string }[] = [
 
 function formatOutcomes(counts: Record<RecordOutcome, number>): string {
   return Object.entries(counts)
-    .map(([outcome, count]) => `${count.toLocaleString('en')} ${outcome}`)
+    .map(([outcome, count]) => `${formatNumber(count)} ${outcome}`)
     .join(' · ');
 }
 
