@@ -14,7 +14,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: Action;
-  secondaryAction?: Action;
+  /** Shown under `action`. */
+  secondaryActions?: readonly Action[];
 }
 
 export function EmptyState({
@@ -22,7 +23,7 @@ export function EmptyState({
   title,
   message,
   action,
-  secondaryAction,
+  secondaryActions = [],
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
@@ -33,10 +34,12 @@ export function EmptyState({
       <AppText color="textSecondary" align="center">
         {message}
       </AppText>
-      {(action || secondaryAction) && (
+      {action && (
         <View style={styles.actions}>
-          {action && <Button {...action} />}
-          {secondaryAction && <Button variant="text" {...secondaryAction} />}
+          <Button {...action} />
+          {secondaryActions.map(secondaryAction => (
+            <Button key={secondaryAction.label} variant="text" {...secondaryAction} />
+          ))}
         </View>
       )}
     </View>

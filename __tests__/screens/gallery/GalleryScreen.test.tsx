@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { SyncBanner } from '@/components/SyncBanner';
+import { GalleryScreen } from '@/screens/gallery/GalleryScreen';
+
 import { buildSharedRecords } from '../../support/buildSharedRecords';
 import { chooseOption, openTab, pressButton } from '../../support/editorSteps';
 import { buildCollection, buildGame, buildPhoto } from '../../support/recordFactories';
@@ -34,6 +37,12 @@ it('leads to History when no game has a photo', async () => {
   await pressButton('Choose a game');
 
   expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
+});
+
+it('mounts one sync banner while it is empty', async () => {
+  await openGallery({});
+
+  expect(screen.UNSAFE_getByType(GalleryScreen).findAllByType(SyncBanner).length).toBe(1);
 });
 
 it('shows photos by season, without tickets', async () => {

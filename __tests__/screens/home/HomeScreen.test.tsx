@@ -11,11 +11,12 @@ function buildDailyGames(startDate, gameCount) {
   );
 }
 
-it('offers to log a game or import a spreadsheet when every game is deleted', async () => {
+it('offers to log, import or restore games when every game is deleted', async () => {
   await renderSeededApp({ game: [buildGame({ deletedAt: '2026-06-14T12:00:00.000Z' })] });
 
   expect(screen.getByRole('button', { name: 'Log your first game' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import a spreadsheet' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Restore a backup' })).toBeOnTheScreen();
 });
 
 it('shows the latest game, an upcoming game and earlier memories', async () => {

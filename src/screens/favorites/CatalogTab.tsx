@@ -9,7 +9,7 @@ import { LeaguePicker } from '@/components/catalogPicker/LeaguePicker';
 import { TeamPicker } from '@/components/catalogPicker/TeamPicker';
 import { VenuePicker } from '@/components/catalogPicker/VenuePicker';
 import { EmptyState } from '@/components/EmptyState';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { EmptyStateScrollView } from '@/components/EmptyStateScrollView';
 import { SearchField } from '@/components/SearchField';
 import type { CatalogKind, CatalogRecord } from '@/domain/records';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -76,14 +76,14 @@ export function CatalogTab({ kind }: { kind: CatalogKind }): ReactElement {
   return (
     <>
       {records.size === 0 ? (
-        <ScrollScreen>
+        <EmptyStateScrollView>
           <EmptyState
             illustration={illustration}
             title={`No ${kind}s yet`}
             message={emptyMessage}
             action={addAction}
           />
-        </ScrollScreen>
+        </EmptyStateScrollView>
       ) : (
         <>
           <View style={styles.search}>

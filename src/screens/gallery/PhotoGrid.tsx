@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CountHeading } from '@/components/CountHeading';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { EmptyStateScrollView } from '@/components/EmptyStateScrollView';
 import {
   listGallerySections,
   toGalleryRows,
@@ -78,7 +78,7 @@ export function PhotoGrid({ filter, emptyState }: PhotoGridProps): ReactElement 
   }
 
   if (rows.length === 0) {
-    return <ScrollScreen>{emptyState}</ScrollScreen>;
+    return <EmptyStateScrollView>{emptyState}</EmptyStateScrollView>;
   }
   return (
     <FlashList

@@ -1,30 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { EmptyStateScrollView } from '@/components/EmptyStateScrollView';
 
 export function EmptyHome(): ReactElement {
-  const navigation = useNavigation();
-  const bottomClearance = useBottomClearance();
+  const { navigate } = useNavigation();
 
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottomClearance }]}>
+    <EmptyStateScrollView>
       <EmptyState
         illustration="stadium"
         title="Keep every game day"
         message="The score, the photos and the story of the day, in a private scrapbook that needs no account."
-        action={{ label: 'Log your first game', onPress: () => navigation.navigate('GameEditor') }}
-        secondaryAction={{
-          label: 'Import a spreadsheet',
-          onPress: () => navigation.navigate('CsvImport'),
-        }}
+        action={{ label: 'Log your first game', onPress: () => navigate('GameEditor') }}
+        secondaryActions={[
+          { label: 'Import a spreadsheet', onPress: () => navigate('CsvImport') },
+          { label: 'Restore a backup', onPress: () => navigate('Restore') },
+        ]}
       />
-    </ScrollView>
+    </EmptyStateScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});
