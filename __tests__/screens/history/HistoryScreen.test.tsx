@@ -77,6 +77,12 @@ it('lists games newest first, under one counted heading per month', async () => 
   expect(screen.getByText('2 games')).toBeOnTheScreen();
 });
 
+it('counts down to an upcoming game only', async () => {
+  await openHistory();
+
+  expect(screen.getByText(/^In .* days$/)).toHaveTextContent('In 16 days');
+});
+
 it('finds an accented team name from a plain query', async () => {
   await openHistory();
 

@@ -109,6 +109,20 @@ it('stays open and says so when the deletion cannot be stored', async () => {
   expect(queryButton('Edit game')).toBeOnTheScreen();
 });
 
+it.each([
+  ['2026-06-16', 1],
+  ['2026-06-14', 0],
+])('gives a game dated %s %i reminder switches', async (date, expectedCount) => {
+  const { user } = await renderSeededApp({ game: [buildGame({ date })] });
+
+  await user.press(screen.getByRole('button', { name: /Gulls v Owls/ }));
+
+  await screen.findByRole('switch', { name: 'I was there' });
+  expect(screen.queryAllByRole('switch', { name: 'Game-day reminder' })).toHaveLength(
+    expectedCount,
+  );
+});
+
 it('explains a game that is not on the device', async () => {
   const { services } = await renderSeededApp({});
 

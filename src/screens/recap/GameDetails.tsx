@@ -13,12 +13,16 @@ import type { Game } from '@/domain/records';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useJournal } from '@/hooks/useJournal';
 import { useJournalActions } from '@/hooks/useJournalActions';
+import { useToday } from '@/hooks/useToday';
 
-/** The game's collection, who added it, and the user's attendance. */
+import { GameReminderRow } from '../settings/GameReminderRow';
+
+/** The game's collection, who added it, the user's attendance and, before its date, the reminder. */
 export function GameDetails({ game }: { game: Game }): ReactElement {
   const journal = useJournal('attendance', 'collections', 'participants', 'profile');
   const { setAttendance } = useJournalActions();
   const { runAction } = useAsyncAction();
+  const today = useToday();
   const collection = getRecord(journal.collections, game.collectionId);
 
   return (
@@ -32,6 +36,7 @@ export function GameDetails({ game }: { game: Game }): ReactElement {
           runAction('Couldn’t save the change', () => setAttendance(game.id, isAttended))
         }
       />
+      {game.date > today && <GameReminderRow />}
       <ListRow
         icon={collection.isShared ? Users : BookOpen}
         title={collection.name}
