@@ -31,6 +31,12 @@ it('searches without regard to case or accents', () => {
   expect(screen.getByRole('radio')).toHaveAccessibleName('Bayern München');
 });
 
+it('finds a season typed with a hyphen', () => {
+  renderAndSearch('2025-26', { options: [{ value: 1, label: '2025–26' }] });
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName('2025–26');
+});
+
 it('says when nothing matches', () => {
   renderAndSearch('Owls');
 

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type InputModeOptions } from 'react-native';
 
 import { normalizeName, normalizeWhitespace } from '@/domain/text';
 import { spacing } from '@/theme';
@@ -23,6 +23,7 @@ interface OptionSheetProps<Value> {
   onClose: () => void;
   /** Shows the search field however short the list is. */
   searchLabel?: string;
+  searchInputMode?: InputModeOptions;
   emptyMessage?: string;
   renderLeading?: (option: Option<Value>) => ReactNode;
   /** Renders a row after the matching options. `query` is trimmed. */
@@ -33,6 +34,11 @@ const MAX_UNSEARCHED_OPTION_COUNT = 8;
 /** This many options stay visible above the keyboard. */
 const MAX_AUTOFOCUS_OPTION_COUNT = 3;
 
+/** A season such as "2026–27" has an en dash, which users type as a hyphen. */
+function normalizeLabel(text: string): string {
+  return normalizeName(text).replaceAll('–', '-');
+}
+
 /** A single-choice list in a sheet. A long list is searchable and virtualized. */
 export function OptionSheet<Value>({
   title,
@@ -41,16 +47,17 @@ export function OptionSheet<Value>({
   onSelect,
   onClose,
   searchLabel,
+  searchInputMode,
   emptyMessage = 'Nothing to choose from yet.',
   renderLeading,
   renderCreateRow,
 }: OptionSheetProps<Value>): ReactElement {
   const [query, setQuery] = useState('');
   const normalizedLabels = useMemo(
-    () => options.map(option => normalizeName(option.label)),
+    () => options.map(option => normalizeLabel(option.label)),
     [options],
   );
-  const normalizedQuery = normalizeName(query);
+  const normalizedQuery = normalizeLabel(query);
   const matchingOptions = options.filter((_, index) =>
     normalizedLabels[index].includes(normalizedQuery),
   );
@@ -93,6 +100,7 @@ export function OptionSheet<Value>({
           label={searchLabel ?? 'Search'}
           value={query}
           onChangeText={setQuery}
+          inputMode={searchInputMode}
           autoCapitalize="words"
           autoFocus={options.length <= MAX_AUTOFOCUS_OPTION_COUNT}
         />

@@ -31,6 +31,7 @@ export function YearSheet({ games, selectedYear, ...callbacks }: YearSheetProps)
     <OptionSheet
       title="Year"
       searchLabel="Type a year"
+      searchInputMode="numeric"
       options={options}
       selectedValue={selectedYear}
       {...callbacks}
