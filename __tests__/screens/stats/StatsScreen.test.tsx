@@ -117,9 +117,14 @@ describe('with one season of one collection', () => {
     expect(await screen.findByText('2026 season · Family')).toBeOnTheScreen();
   });
 
-  it('keeps the lifetime pace in an empty scope, and offers to clear the scope', async () => {
+  it('keeps the lifetime pace in an empty scope', async () => {
     await chooseScope('Collection', 'Road trips');
+
     expect(screen.getByLabelText('Games per year: 0.4')).toBeOnTheScreen();
+  });
+
+  it('offers to clear an empty scope', async () => {
+    await chooseScope('Collection', 'Road trips');
 
     await pressButton('Show all games');
 

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestServices } from '../support/createTestServices';
 import {
   chooseOption,
   enterText,
   openSetting,
   pressBack,
   pressButton,
-} from '../support/editorSteps';
+} from '../../support/editorSteps';
+import { readJournal } from '../../support/journalSteps';
 import {
   buildGame,
   buildLeague,
@@ -15,10 +15,9 @@ import {
   buildVenue,
   GULLS,
   OWLS,
-} from '../support/recordFactories';
-import { renderApp } from '../support/renderApp';
-import { findDialog, pressDialogButton } from '../support/systemDialogs';
-import { openStorage, seedStorage } from '../support/testStorage';
+} from '../../support/recordFactories';
+import { renderSeededApp } from '../../support/renderSeededApp';
+import { findDialog, pressDialogButton } from '../../support/systemDialogs';
 
 // A factory runs when its module is first required, which nothing in this file should cause.
 const mockLoadMapData = jest.fn();
@@ -35,14 +34,8 @@ const FAVORITE_TEAMS = ['Gulls', 'Owls', 'Terns'].map((name, sortOrder) =>
 let services;
 
 async function openFavorites(records = {}) {
-  services = createTestServices();
-  await seedStorage(services, records);
-  await renderApp({ services });
+  ({ services } = await renderSeededApp(records));
   await openSetting('Favourites');
-}
-
-async function readJournal() {
-  return (await openStorage(services)).repository.getJournal();
 }
 
 function listStarLabels(selected) {
@@ -141,15 +134,22 @@ describe('the catalog editor', () => {
     await pressButton('August');
     await pressButton('Save league');
 
-    expect((await readJournal()).leagues.get(league.id).seasonStartMonth).toBe(8);
+    expect((await readJournal(services)).leagues.get(league.id).seasonStartMonth).toBe(8);
   });
 
-  it('refuses a blank name, and asks before discarding it', async () => {
+  it('refuses a blank name', async () => {
     await openFavorites({ team: [GULLS] });
     await pressButton(/^Gulls, /);
     await enterText('Name', '  ');
     await pressButton('Save team');
+
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a name.');
+  });
+
+  it('asks before discarding a change', async () => {
+    await openFavorites({ team: [GULLS] });
+    await pressButton(/^Gulls, /);
+    await enterText('Name', 'Seagulls');
 
     await pressBack();
 

@@ -5,10 +5,10 @@ import { StoresContext } from '@/hooks/useStores';
 import { VenueMapScreen } from '@/screens/venueMap/VenueMapScreen';
 import { createStores } from '@/stores/createStores';
 
-import { createTestServices } from '../support/createTestServices';
-import { pressButton } from '../support/editorSteps';
-import { buildCollection, buildGame, buildVenue } from '../support/recordFactories';
-import { seedStorage } from '../support/testStorage';
+import { createTestServices } from '../../support/createTestServices';
+import { pressButton } from '../../support/editorSteps';
+import { buildCollection, buildGame, buildVenue } from '../../support/recordFactories';
+import { seedStorage } from '../../support/testStorage';
 
 it('counts the games in the season and collection of its route, and opens the same games', async () => {
   const venue = buildVenue('Elm Park');
