@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@/domain/records';
 import type { LabeledGameSummary } from '@/hooks/useGameSummary';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -15,15 +16,12 @@ interface GameRowContentProps {
   summary: LabeledGameSummary;
 }
 
-/** Above this text scale the team names need the thumbnail's width. */
-const MAX_THUMBNAIL_FONT_SCALE = 1.5;
-
 export function GameRowContent({ game, summary }: GameRowContentProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View style={styles.row}>
-      {fontScale <= MAX_THUMBNAIL_FONT_SCALE && <GameThumbnail summary={summary} />}
+      {!isNarrow && <GameThumbnail summary={summary} />}
       <View style={styles.text}>
         <ScoreLines game={game} teamNames={summary} />
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>

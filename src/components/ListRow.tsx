@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { colors, disabledStyle, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -12,6 +13,7 @@ export interface ListRowProps {
   subtitle?: string;
   value?: string;
   icon?: LucideIcon;
+  /** Replaces `icon`. Both are decorative, and omitted in a narrow layout. */
   leading?: ReactNode;
   /** Rendered outside the pressable area, so that a screen reader reaches its controls. */
   trailing?: ReactNode;
@@ -35,11 +37,13 @@ export function ListRow({
   hasChevron = onPress !== undefined && !trailing && !isDestructive,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
 }: ListRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const contentStyle = [styles.content, Boolean(trailing) && styles.beforeTrailing];
   const content = (
     <>
-      {leading ??
-        (Icon && <Icon size={22} color={isDestructive ? colors.error : colors.primary} />)}
+      {!isNarrow &&
+        (leading ??
+          (Icon && <Icon size={22} color={isDestructive ? colors.error : colors.primary} />))}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
           {title}

@@ -4,6 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { colors, radius, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ interface OptionRowProps {
 /** One choice in a single-choice list. */
 export function OptionRow({ option, isSelected, leading, onPress }: OptionRowProps): ReactElement {
   const { label, description, isFavorite, icon: Icon } = option;
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Pressable
@@ -37,7 +39,7 @@ export function OptionRow({ option, isSelected, leading, onPress }: OptionRowPro
         isSelected && styles.selected,
         pressed && styles.pressed,
       ]}>
-      {leading ?? (Icon && <Icon size={22} color={colors.primary} />)}
+      {!isNarrow && (leading ?? (Icon && <Icon size={22} color={colors.primary} />))}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{label}</AppText>
         {description ? (

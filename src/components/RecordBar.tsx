@@ -30,7 +30,7 @@ export function RecordBar({ teamName, record, isCompact = false }: RecordBarProp
             <AppText variant={isCompact ? 'title' : 'largeTitle'} color={color}>
               {formatNumber(record[key])}
             </AppText>
-            <AppText variant="overline" color="textSecondary">
+            <AppText variant="overline" color="textSecondary" maxFontSizeMultiplier={1.5}>
               {label}
             </AppText>
           </View>
@@ -46,13 +46,8 @@ export function RecordBar({ teamName, record, isCompact = false }: RecordBarProp
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  figure: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.sm },
+  figure: { flexGrow: 1, alignItems: 'center' },
   bar: {
     flexDirection: 'row',
     gap: 2,

@@ -67,7 +67,7 @@ export function ScoreCard({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  heading: { flex: 1 },
+  heading: { flex: 1, minWidth: 0 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.md },
   detail: { flexGrow: 1, flexShrink: 1 },
 });

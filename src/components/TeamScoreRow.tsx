@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -14,9 +15,11 @@ interface TeamScoreRowProps {
 
 /** One side of a score line: avatar, team name and score. */
 export function TeamScoreRow({ name, score, isCompact = false }: TeamScoreRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <View accessible aria-label={score === null ? name : `${name} ${score}`} style={styles.row}>
-      <TeamAvatar name={name} size={isCompact ? 30 : 40} />
+      {!isNarrow && <TeamAvatar name={name} size={isCompact ? 30 : 40} />}
       <AppText variant="heading" numberOfLines={isCompact ? 2 : undefined} style={styles.name}>
         {name}
       </AppText>
@@ -27,5 +30,5 @@ export function TeamScoreRow({ name, score, isCompact = false }: TeamScoreRowPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -18,7 +18,7 @@ export function LocationSummary({ location }: { location: VenueLocation }): Reac
       <AppText variant="caption" color="textSecondary" align="center" numberOfLines={2}>
         {coordinates
           ? `${formatCoordinates(coordinates)} · Tap to adjust`
-          : 'Search for its town, tap the map, or paste coordinates.'}
+          : 'Search above, or tap the map.'}
       </AppText>
     </View>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -10,6 +9,7 @@ import { TeamAvatar } from '@/components/TeamAvatar';
 import { describeCatalogRecord } from '@/domain/catalog/catalogText';
 import type { CatalogKind, CatalogRecord } from '@/domain/records';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useStores } from '@/hooks/useStores';
 
 interface CatalogRowProps {
@@ -20,15 +20,15 @@ interface CatalogRowProps {
   children?: ReactNode;
 }
 
-/** Below this window width, divided by the font scale, the name needs the avatar's room. */
+/** Wider than for other rows, since the drag handle and the star also narrow the name. */
 const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 export function CatalogRow({ kind, record, gameCount, children }: CatalogRowProps): ReactElement {
   const { catalogActions } = useStores();
   const navigation = useNavigation();
   const { runAction } = useAsyncAction();
-  const { width, fontScale } = useWindowDimensions();
-  const hasAvatar = kind === 'team' && width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout(MIN_AVATAR_WINDOW_WIDTH);
+  const hasAvatar = kind === 'team' && !isNarrow;
   const { id: recordId, name, isFavorite } = record;
 
   function toggleFavorite(): void {

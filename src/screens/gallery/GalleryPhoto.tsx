@@ -31,6 +31,7 @@ export function GalleryPhoto({ photo, width, tilt, onPress }: GalleryPhotoProps)
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.4}
           style={styles.date}>
           {dateLabel}
         </AppText>

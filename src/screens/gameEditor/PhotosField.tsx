@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   buttons: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.borderStrong,

@@ -16,11 +16,11 @@ export function ScoreInput({ label, isInvalid, ...inputProps }: ScoreInputProps)
       aria-label={label}
       inputMode="numeric"
       selectTextOnFocus
-      placeholder="–"
+      placeholder="Score"
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       maxFontSizeMultiplier={1.4}
-      style={[styles.input, isInvalid && styles.invalid]}
+      style={[styles.input, inputProps.value === '' && styles.empty, isInvalid && styles.invalid]}
       {...inputProps}
     />
   );
@@ -40,5 +40,6 @@ const styles = StyleSheet.create({
     fontSize: textStyles.title.fontSize,
     textAlign: 'center',
   },
+  empty: { fontFamily: textStyles.caption.fontFamily, fontSize: textStyles.caption.fontSize },
   invalid: { borderWidth: 2, borderColor: colors.error },
 });

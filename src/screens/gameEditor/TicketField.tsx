@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { colors, pressedStyle, spacing } from '@/theme';
 
 export interface TicketFieldProps {
@@ -29,6 +30,7 @@ export function TicketField({
   trailing,
   onPress,
 }: TicketFieldProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const valueVariant = isProminent ? 'heading' : 'bodyStrong';
 
   return (
@@ -41,9 +43,11 @@ export function TicketField({
           onPress();
         }}
         style={({ pressed }) => [styles.button, pressed && pressedStyle]}>
-        <View style={styles.iconSlot}>
-          {Icon ? <Icon size={22} color={colors.primary} /> : leading}
-        </View>
+        {!isNarrow && (
+          <View style={styles.iconSlot}>
+            {Icon ? <Icon size={22} color={colors.primary} /> : leading}
+          </View>
+        )}
         <View style={styles.text}>
           <AppText variant="overline" color="textSecondary">
             {label}

@@ -38,7 +38,7 @@ export function ViewerFooter({
         onPress={() => onShowPhoto(index - 1)}
       />
       <View style={styles.caption}>
-        <AppText variant="bodyStrong" color="onPrimary" align="center" numberOfLines={2}>
+        <AppText variant="bodyStrong" color="onPrimary" align="center" numberOfLines={3}>
           {scoreLine}
         </AppText>
         <AppText variant="handwriting" color="border" align="center">

@@ -5,6 +5,7 @@ import { ResultBadge } from '@/components/ResultBadge';
 import { describeTeamRecord, formatTeamRecord } from '@/domain/stats/statsText';
 import type { TeamStats } from '@/domain/stats/teamStats';
 import { formatCount } from '@/domain/text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { spacing } from '@/theme';
 
 import { RecordDetail } from './RecordDetail';
@@ -17,6 +18,7 @@ const EMPTY_TEXT = 'None yet';
 
 export function RecordDetails({ teamStats }: RecordDetailsProps): ReactElement {
   const { homeRecord, awayRecord, recentResults, longestWinStreak } = teamStats;
+  const badgeSize = useIsNarrowLayout() ? 40 : 21;
   const streakText = longestWinStreak > 0 ? formatCount(longestWinStreak, 'win') : EMPTY_TEXT;
 
   return (
@@ -33,7 +35,7 @@ export function RecordDetails({ teamStats }: RecordDetailsProps): ReactElement {
       <RecordDetail label="Last five" description={recentResults.join(', then ') || EMPTY_TEXT}>
         {recentResults.length > 0
           ? recentResults.map((result, index) => (
-              <ResultBadge key={index} result={result} size={21} />
+              <ResultBadge key={index} result={result} size={badgeSize} />
             ))
           : EMPTY_TEXT}
       </RecordDetail>

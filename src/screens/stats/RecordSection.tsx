@@ -33,7 +33,7 @@ export function RecordSection({ stats, onOpenHistory }: RecordSectionProps): Rea
 
   return (
     <Section
-      title="With you there"
+      title="Team records"
       action={{ label: 'Any team', onPress: () => setIsSheetOpen(true) }}>
       {items.length > 0 && (
         <RecordCarousel key={selectedTeamId} items={items} onOpenHistory={onOpenHistory} />

@@ -38,7 +38,11 @@ export function MonthButton({
       ]}>
       <AppText variant="bodyStrong">{formatDate(date, 'shortMonth')}</AppText>
       {gameCount > 0 && (
-        <AppText variant="caption" color="onPrimaryContainer" align="center">
+        <AppText
+          variant="caption"
+          color="onPrimaryContainer"
+          align="center"
+          maxFontSizeMultiplier={1.4}>
           {countLabel}
         </AppText>
       )}

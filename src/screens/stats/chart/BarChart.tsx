@@ -43,17 +43,18 @@ export function BarChart({
   const ticks = listAxisTicks(maxValue);
   const axisMax = ticks[ticks.length - 1];
   const left = String(axisMax).length * characterWidth + spacing.sm;
+  const labelWidth = Math.max(...labels.map(({ text }) => text.length)) * characterWidth;
   const plot = {
     left,
     bottom: fontSize / 2 + plotHeight,
-    width: width - left - fontSize,
+    width: width - left - labelWidth / 2,
     height: plotHeight,
   };
   const height = plot.bottom + fontSize + spacing.sm;
   const slotWidth = plot.width / values.length;
   const visibleLabels = removeOverlappingLabels(
     labels.map(({ index, text }) => ({ text, x: left + (index + 0.5) * slotWidth })),
-    Math.max(...labels.map(({ text }) => text.length)) * characterWidth + spacing.xs,
+    labelWidth + spacing.xs,
   );
 
   function getTickY(tick: number): number {
