@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -7,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { describeCatalogRecord } from '@/domain/catalog/catalogText';
 import { getCoordinates } from '@/domain/map/venueLocation';
 import type { Venue } from '@/domain/records';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 export interface VenueRowActions {
   onOpenHistory: (venue: Venue) => void;
@@ -26,6 +28,15 @@ export function VenueRow({
   onSelect,
   onEditLocation,
 }: VenueRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const addPinLabel = `Add pin for ${venue.name}`;
+  const addPin = (): void => onEditLocation(venue);
+  const addPinButton = isNarrow ? (
+    <IconButton icon={MapPinPlus} label={addPinLabel} color="primary" onPress={addPin} />
+  ) : (
+    <Button variant="text" label="Add pin" accessibilityLabel={addPinLabel} onPress={addPin} />
+  );
+
   return (
     <ListRow
       title={venue.name}
@@ -40,12 +51,7 @@ export function VenueRow({
             onPress={() => onSelect(venue)}
           />
         ) : (
-          <Button
-            variant="text"
-            label="Add pin"
-            accessibilityLabel={`Add pin for ${venue.name}`}
-            onPress={() => onEditLocation(venue)}
-          />
+          addPinButton
         )
       }
     />
