@@ -18,10 +18,10 @@ export function createFakeHtmlPage(): FakeHtmlPage {
   const postedMessages: string[] = [];
   const pageMessages = new Emitter<string>();
 
-  function HtmlView({ ref, accessibilityLabel, onMessage, style }: HtmlViewProps): ReactElement {
+  function HtmlView({ ref, accessibilityLabel, onMessage }: HtmlViewProps): ReactElement {
     useImperativeHandle(ref, () => ({ postMessage: message => postedMessages.push(message) }), []);
     useEffect(() => pageMessages.subscribe(onMessage), [onMessage]);
-    return <View accessibilityLabel={accessibilityLabel} style={style} />;
+    return <View accessibilityLabel={accessibilityLabel} />;
   }
 
   return { HtmlView, postedMessages, emitMessage: message => pageMessages.emit(message) };

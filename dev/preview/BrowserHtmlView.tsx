@@ -13,7 +13,6 @@ export function BrowserHtmlView({
   html,
   accessibilityLabel,
   onMessage,
-  style,
 }: HtmlViewProps): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const bridgedHtml = useMemo(() => html.replace('<script', `${BRIDGE_SCRIPT}<script`), [html]);
@@ -35,7 +34,7 @@ export function BrowserHtmlView({
   }, [onMessage]);
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <iframe
         ref={frameRef}
         title={accessibilityLabel}

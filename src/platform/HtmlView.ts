@@ -1,5 +1,4 @@
 import type { Ref } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface HtmlViewHandle {
   /** Dispatches a `message` event on the page's `window`, with `message` as its `data`. */
@@ -13,5 +12,4 @@ export interface HtmlViewProps {
   accessibilityLabel: string;
   /** Receives each string that the page passes to `window.ReactNativeWebView.postMessage`. */
   onMessage: (message: string) => void;
-  style?: StyleProp<ViewStyle>;
 }

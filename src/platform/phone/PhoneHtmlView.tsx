@@ -13,7 +13,6 @@ export function PhoneHtmlView({
   html,
   accessibilityLabel,
   onMessage,
-  style,
 }: HtmlViewProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
   const source = useMemo(() => ({ html }), [html]);
@@ -38,7 +37,6 @@ export function PhoneHtmlView({
       ref={webViewRef}
       source={source}
       accessibilityLabel={accessibilityLabel}
-      containerStyle={style}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={request => request.url === INLINE_PAGE_URL}
       setSupportMultipleWindows={false}
