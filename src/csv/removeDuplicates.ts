@@ -18,6 +18,9 @@ export async function removeDuplicates<FileGame extends { matchKeys: MatchKeys }
   const unpairedStoredGames = new Set(storedGames);
   let unpairedFileGames = fileGames;
   for (const [index, keyName] of KEY_NAMES.entries()) {
+    if (unpairedStoredGames.size === 0) {
+      break;
+    }
     const subtask = task.createSubtask(index / KEY_NAMES.length, (index + 1) / KEY_NAMES.length);
     const storedGamesByKey = new Map<string | null, MatchKeys[]>();
     await subtask.createSubtask(0, 0.5).processItems([...unpairedStoredGames], storedGame => {
@@ -38,5 +41,6 @@ export async function removeDuplicates<FileGame extends { matchKeys: MatchKeys }
     });
     unpairedFileGames = remainingGames;
   }
+  task.onProgress(1);
   return unpairedFileGames;
 }
