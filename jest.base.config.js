@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   'expo',
   '@expo',
+  '@firebase/firestore',
   '@shopify/flash-list',
   'lucide-react-native',
   'uuid',

@@ -1,36 +1,41 @@
 const baseConfig = require('./jest.base.config');
 
-/** Jest runs these once, and only if a selected test belongs to one of the projects below. */
-const emulatorLifecycle = {
-  globalSetup: '<rootDir>/__tests__/support/emulators/globalSetup.js',
-  globalTeardown: '<rootDir>/__tests__/support/emulators/globalTeardown.js',
+const SUPPORT_DIRECTORY = '<rootDir>/__tests__/support/emulators';
+
+const sharedConfig = {
+  // Jest runs these once, and only if a selected test belongs to one of the projects below.
+  globalSetup: `${SUPPORT_DIRECTORY}/globalSetup.js`,
+  globalTeardown: `${SUPPORT_DIRECTORY}/globalTeardown.js`,
+  testEnvironment: `${SUPPORT_DIRECTORY}/EmulatorEnvironment.js`,
+  resolver: `${SUPPORT_DIRECTORY}/resolver.js`,
+  moduleNameMapper: baseConfig.moduleNameMapper,
+  modulePathIgnorePatterns: baseConfig.modulePathIgnorePatterns,
+  transformIgnorePatterns: baseConfig.transformIgnorePatterns,
+  setupFilesAfterEnv: [
+    ...baseConfig.setupFilesAfterEnv,
+    `${SUPPORT_DIRECTORY}/disableKeepAlive.js`,
+  ],
 };
 
-const setupFilesAfterEnv = [
-  ...baseConfig.setupFilesAfterEnv,
-  '<rootDir>/__tests__/support/emulators/disableKeepAlive.js',
-];
+const firestoreTransform = { '/@firebase/firestore/': `${SUPPORT_DIRECTORY}/transformEsModule.js` };
 
 /** The Jest projects whose tests use the Firebase emulators. */
 module.exports = [
   {
-    ...emulatorLifecycle,
+    ...sharedConfig,
     displayName: 'emulator',
     testMatch: ['<rootDir>/__tests__/{rules,functions,sync,api}/**/*.test.ts'],
-    moduleNameMapper: baseConfig.moduleNameMapper,
-    modulePathIgnorePatterns: baseConfig.modulePathIgnorePatterns,
-    setupFilesAfterEnv,
+    transform: { ...firestoreTransform, '\\.[jt]sx?$': 'babel-jest' },
   },
   {
     ...baseConfig,
-    ...emulatorLifecycle,
+    ...sharedConfig,
     displayName: 'app+emulator',
     testMatch: [
       '<rootDir>/__tests__/acceptance/{twoDeviceSync,viewerAccess,editNotification}.test.tsx',
       '<rootDir>/__tests__/**/*.emulator.test.tsx',
     ],
-    resolver: '<rootDir>/__tests__/support/emulators/resolver.js',
-    setupFilesAfterEnv,
-    testEnvironment: '<rootDir>/__tests__/support/emulators/NodeFetchEnvironment.js',
+    transform: { ...firestoreTransform, ...baseConfig.transform },
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   },
 ];

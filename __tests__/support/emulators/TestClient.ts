@@ -1,5 +1,10 @@
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
+import {
+  connectAuthEmulator,
+  initializeAuth,
+  inMemoryPersistence,
+  signInWithCustomToken,
+} from 'firebase/auth';
 import {
   collection,
   connectFirestoreEmulator,
@@ -42,7 +47,7 @@ export class TestClient {
   constructor() {
     const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, createRandomId());
     apps.push(app);
-    this.auth = getAuth(app);
+    this.auth = initializeAuth(app, { persistence: inMemoryPersistence });
     connectAuthEmulator(this.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
     this.firestore = getFirestore(app);
     connectFirestoreEmulator(this.firestore, host, ports.firestore);
