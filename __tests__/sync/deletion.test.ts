@@ -1,9 +1,10 @@
+import { TRANSACTION_TIMEOUT_MS } from '@/api/createRemoteRecords';
 import { getCollectionPath } from '@/domain/cloud/paths';
 import { listRecoverableGames } from '@/domain/deletion';
 import { getGamePhotos } from '@/domain/photos';
 
 import { readDocument, readRecord } from '../support/emulators/adminFirestore';
-import { interceptTransaction } from '../support/emulators/interceptTransaction';
+import { delayTransaction, interceptTransaction } from '../support/emulators/interceptTransaction';
 import { startDevicePair, waitUntil } from '../support/emulators/TestDevice';
 
 let phone, tablet, collectionId, gameId, images;
@@ -107,19 +108,75 @@ describe('a deleted game', () => {
     expect(await readRecord(collectionId, 'game', gameId)).toMatchObject({ isPurged: true });
   });
 
-  it('returns with its photo when one device restores it after another purged it', async () => {
+  it.each([
+    ['timed out', () => phone.services.clock.advanceTime(TRANSACTION_TIMEOUT_MS)],
+    ['began before a reconnection', () => phone.reconnect()],
+  ])('is not revived by the upload of an earlier restore that %s', async (_, abandonUpload) => {
     await phone.actions.deleteGame(gameId);
-    phone.setOnline(false);
-    await advanceDays(1);
+    await phone.waitUntilSynced();
+    const delay = delayTransaction(phone);
+    await phone.actions.restoreGame(gameId);
+    await delay.started;
+    await phone.actions.deleteGame(gameId);
+    await abandonUpload();
+    await phone.waitUntilSynced();
+
+    await delay.resume();
+
+    // Firestore sends one commit at a time, so this upload ends after the delayed one.
+    await phone.logGame({ collectionId });
+    await phone.waitUntilSynced();
+    expect((await readRecord(collectionId, 'game', gameId)).deletedAt).not.toBeNull();
+  });
+});
+
+describe('a game that one device restores after another purged it', () => {
+  async function purgeOnTablet() {
+    tablet.services.clock.setTime(phone.services.clock.getTime() + 1000);
     await tablet.actions.deleteGame(gameId);
     await tablet.actions.purgeGame(gameId);
     await tablet.reconnect();
-    await phone.actions.restoreGame(gameId);
+    expect(await readRecord(collectionId, 'game', gameId)).toMatchObject({ isPurged: true });
+  }
 
-    await phone.reconnect();
-
+  async function expectImagesOnTablet() {
+    await phone.waitUntilSynced();
     await tablet.reconnect();
     expect(await tablet.readImages(gameId)).toEqual(images);
+  }
+
+  it('returns with its photo', async () => {
+    phone.setOnline(false);
+    await phone.actions.deleteGame(gameId);
+    await purgeOnTablet();
+
+    await phone.actions.restoreGame(gameId);
+    phone.setOnline(true);
+
+    await expectImagesOnTablet();
+  });
+
+  it('returns with a photo that has an unsent edit', async () => {
+    phone.setOnline(false);
+    await phone.actions.setPhotoFavorite(getGamePhotos(phone.journal, gameId)[0], true);
+    await phone.actions.deleteGame(gameId);
+    await purgeOnTablet();
+
+    await phone.actions.restoreGame(gameId);
+    phone.setOnline(true);
+
+    await expectImagesOnTablet();
+  });
+
+  it('returns with its photo when the restore uploads before the tombstones arrive', async () => {
+    await phone.dropRemoteChanges(/\/(games|photos)$/);
+    await phone.actions.deleteGame(gameId);
+    await phone.waitUntilSynced();
+    await purgeOnTablet();
+
+    await phone.actions.restoreGame(gameId);
+
+    await expectImagesOnTablet();
   });
 });
 

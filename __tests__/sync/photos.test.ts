@@ -47,15 +47,7 @@ describe('a download', () => {
   });
 
   it('reads the game of a photo that arrives first', async () => {
-    const { records } = tablet.connection;
-    const { subscribeToChanges } = records;
-    records.subscribeToChanges = (query, { onValue, onError }) =>
-      subscribeToChanges(query, {
-        onValue: changes =>
-          onValue(query.path.endsWith('/games') ? { ...changes, documents: [] } : changes),
-        onError,
-      });
-    await tablet.reconnect();
+    await tablet.dropRemoteChanges(/\/games$/);
 
     const newGameId = await phone.logGame({ photoCount: 1 });
 

@@ -1,5 +1,6 @@
-import { disableNetwork, enableNetwork, getDocs, collection } from 'firebase/firestore';
+import { collection, disableNetwork, getDocs } from 'firebase/firestore';
 
+import { ConnectionError } from '@/api/cloudErrors';
 import { getCollectionSubpath } from '@/domain/cloud/paths';
 import { updateCatalogRecord } from '@/storage/updateCatalogRecord';
 
@@ -118,6 +119,7 @@ describe('an unreliable connection', () => {
     await participant.reconnect();
     const { firestore } = participant.services.cloud.client;
     await disableNetwork(firestore);
+    participant.connection.records.resetConnection = async () => {};
     participant.connection.devices.registerDevice = async () => Date.now();
 
     await participant.launch();
@@ -134,20 +136,53 @@ describe('an unreliable connection', () => {
     const phone = await startDevice();
     await phone.logGame({ notes: 'First' });
     await phone.waitUntilSynced();
-    const { firestore } = phone.services.cloud.client;
     const hangingCall = jest
       .spyOn(phone.connection.records, 'runTransaction')
       .mockReturnValue(new Promise(() => {}));
 
     await phone.logGame({ notes: 'Second' });
-    await disableNetwork(firestore);
+    await waitUntil(() => expect(hangingCall).toHaveBeenCalled());
+    hangingCall.mockRestore();
     await phone.launch();
     expect(phone.syncState.pendingCount).toBe(1);
 
-    hangingCall.mockRestore();
-    await enableNetwork(firestore);
     await phone.waitUntilSynced();
     expect(await readServerGames(phone)).toHaveLength(2);
+  });
+
+  it.each([
+    ['the network returns', device => device.reconnect()],
+    ['the app returns to the foreground', device => device.services.device.enterForeground()],
+  ])('reopens Firestore’s closed streams when %s', async (_, triggerReconnection) => {
+    const [phone, tablet] = await startDevicePair();
+    await disableNetwork(tablet.services.cloud.client.firestore);
+    await phone.logGame({ notes: 'Derby' });
+    await phone.waitUntilSynced();
+
+    await triggerReconnection(tablet);
+
+    await tablet.waitUntilSynced();
+    expect(tablet.listGames()).toEqual(['My games: Derby']);
+  });
+
+  it('drains the queue over a connection on which more than 20 reads time out', async () => {
+    const phone = await startDevice();
+    const { records } = phone.connection;
+    const { runTransaction } = records;
+    records.runTransaction = body =>
+      runTransaction(async remote => {
+        const readDocument = jest.spyOn(remote, 'readDocument');
+        const result = await body(remote);
+        return readDocument.mock.calls.length > 20 ? Promise.reject(new ConnectionError()) : result;
+      });
+    phone.setOnline(false);
+    for (let gameCount = 0; gameCount < 21; gameCount += 1) {
+      await phone.logGame();
+    }
+
+    await phone.reconnect();
+
+    expect(await readServerGames(phone)).toHaveLength(21);
   });
 
   it('sends an edit made while the upload of the game is in flight', async () => {

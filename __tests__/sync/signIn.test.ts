@@ -1,3 +1,5 @@
+import { waitForPendingWrites } from 'firebase/firestore';
+
 import { ConnectionError } from '@/api/cloudErrors';
 import { getUserSubpath } from '@/domain/cloud/paths';
 
@@ -11,6 +13,8 @@ function expectSignedOut(device) {
   expect(device.journal.profile.signedInUserId).toBeNull();
   expect(device.services.cloud.client.auth.currentUser).toBeNull();
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('a sign-in that does not finish', () => {
   let phone;
@@ -187,6 +191,28 @@ describe('a signed-in device', () => {
       expect(phone.syncState.notices[0].message).toMatch('You were signed out'),
     );
     expectSignedOut(phone);
+  });
+
+  it('sends no request after sign-out', async () => {
+    await phone.actions.updateProfile({ notifyOnSharedPhotos: true, pushToken: 'token' });
+    await phone.account.signOut();
+    const { firestore } = phone.services.cloud.client;
+    // Firestore handles calls in order, so it has closed its streams when this resolves.
+    await waitForPendingWrites(firestore);
+    const requestSpies = [
+      jest.spyOn(globalThis, 'fetch'),
+      jest.spyOn(XMLHttpRequest.prototype, 'open'),
+      jest.spyOn(phone.connection, 'createMediaStore'),
+    ];
+
+    await phone.logGame({ photoCount: 1 });
+    phone.setOnline(false);
+    phone.setOnline(true);
+    phone.services.device.enterForeground();
+    await phone.services.clock.advanceDays(1);
+    await waitForPendingWrites(firestore);
+
+    expect(requestSpies.flatMap(spy => spy.mock.calls)).toEqual([]);
   });
 
   it('does not start Firebase at a launch after sign-out', async () => {

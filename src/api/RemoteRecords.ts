@@ -43,7 +43,15 @@ export interface Observer<Value> {
 
 /** The user's documents in Firestore. Each `subscribe` method returns an unsubscribe function. */
 export interface RemoteRecords {
-  /** `body` runs again if a document that it read changes. A timed-out call can still commit. */
+  /**
+   * Reopens Firestore's streams at once. React Native tells Firestore of no change in connectivity,
+   * so it would otherwise wait for a dead stream to time out, or for a backoff of about a minute.
+   */
+  resetConnection(): Promise<void>;
+  /**
+   * `body` runs again if a document that it read changes. A call that times out can have committed,
+   * but starts no commit afterwards.
+   */
   runTransaction<Result>(body: (remote: RemoteTransaction) => Promise<Result>): Promise<Result>;
   subscribeToChanges(query: ChangesQuery, observer: Observer<RemoteChanges>): () => void;
   /** Delivers every collection that the user owns or takes part in, and never a cached list. */

@@ -1,6 +1,8 @@
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
   onSnapshot,
   or,
   query,
@@ -17,13 +19,18 @@ import { COLLECTIONS_PATH, getCollectionSubpath } from '@/domain/cloud/paths';
 import type { Clock } from '@/platform/Clock';
 
 import { applyTimeout } from './applyTimeout';
-import { InvalidDocumentError, RefusedError, throwCloudError } from './cloudErrors';
+import {
+  ConnectionError,
+  InvalidDocumentError,
+  RefusedError,
+  throwCloudError,
+} from './cloudErrors';
 import type { FirebaseClient } from './FirebaseClient';
 import type { Observer, RawDocument, RemoteRecords, RemoteTransaction } from './RemoteRecords';
 import { subscribeToChanges, toRawDocument } from './subscribeToChanges';
 
 /** Without a connection, a Firestore transaction can stay pending indefinitely. */
-const TRANSACTION_TIMEOUT_MS = 30_000;
+export const TRANSACTION_TIMEOUT_MS = 30_000;
 
 function wrapTransaction(firestore: Firestore, transaction: Transaction): RemoteTransaction {
   return {
@@ -40,6 +47,25 @@ function wrapTransaction(firestore: Firestore, transaction: Transaction): Remote
       transaction.set(reference, { ...document, syncedAt: serverTimestamp() });
     },
   };
+}
+
+function runTransactionWithTimeout<Result>(
+  firestore: Firestore,
+  clock: Clock,
+  body: (remote: RemoteTransaction) => Promise<Result>,
+): Promise<Result> {
+  let isSettled = false;
+  const request = runTransaction(firestore, async transaction => {
+    const result = await body(wrapTransaction(firestore, transaction));
+    // Firestore keeps retrying after the timeout, when the caller may have sent a newer version.
+    if (isSettled) {
+      throw new ConnectionError();
+    }
+    return result;
+  });
+  return applyTimeout(clock, TRANSACTION_TIMEOUT_MS, request).finally(() => {
+    isSettled = true;
+  });
 }
 
 /** Offline, Firestore reports an empty cached result, which must not be taken for a removal. */
@@ -61,12 +87,12 @@ export function createRemoteRecords(
   clock: Clock,
 ): RemoteRecords {
   return {
+    async resetConnection() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    },
     runTransaction: body =>
-      applyTimeout(
-        clock,
-        TRANSACTION_TIMEOUT_MS,
-        runTransaction(firestore, transaction => body(wrapTransaction(firestore, transaction))),
-      ).catch(error =>
+      runTransactionWithTimeout(firestore, clock, body).catch(error =>
         // The rules deny a request without a session in the same way as one without a role.
         throwCloudError(auth.currentUser ? error : new RefusedError('signedOut', error)),
       ),

@@ -20,15 +20,20 @@ export interface SyncContext extends Required<LocalContext> {
 
 type TransactionBody<Result> = (transaction: JournalTransaction) => Result | Promise<Result>;
 
+/** Call it before each write, to the device or the server: the next session may already be running. */
+export function assertNotStopped({ signal }: LocalContext): void {
+  if (signal?.aborted) {
+    throw new Error('The sync session was stopped by its signal');
+  }
+}
+
 export function runLocalTransaction<Result>(
-  { storage, signal }: LocalContext,
+  context: LocalContext,
   body: TransactionBody<Result>,
 ): Promise<Result> {
-  return storage.repository.runTransaction(async transaction => {
+  return context.storage.repository.runTransaction(async transaction => {
     const result = await body(transaction);
-    if (signal?.aborted) {
-      throw new Error('Sync stopped before the transaction was stored');
-    }
+    assertNotStopped(context);
     return result;
   });
 }

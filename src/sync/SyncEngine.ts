@@ -33,6 +33,7 @@ const CATCH_UP_TIMEOUT_MS = 60_000;
 export class SyncEngine {
   private readonly options: EngineOptions;
   private readonly restarts: RetryScheduler;
+  private readonly catchUpListeners: (() => void)[] = [];
   private session: SyncSession | null = null;
   /** Resolves when the requests of every stopped session have ended. */
   private stoppedSessions: Promise<unknown> = Promise.resolve();
@@ -52,7 +53,8 @@ export class SyncEngine {
     const unsubscribeFunctions = [
       storage.repository.subscribe(({ profile }) => this.setUser(profile.signedInUserId)),
       platform.connectivity.subscribeToConnectivity(isOnline => this.setOnline(isOnline)),
-      platform.device.subscribeToForeground(() => this.session?.retryUploads()),
+      // The listeners of a suspended app are disconnected, and still report that they are current.
+      platform.device.subscribeToForeground(() => this.restartSession()),
     ];
     this.setUser(storage.repository.getJournal().profile.signedInUserId);
     return () => {
@@ -61,15 +63,15 @@ export class SyncEngine {
     };
   }
 
-  /** Resolves once this connection has downloaded everything that the server has. */
-  waitUntilCurrent(): Promise<void> {
-    return this.session
-      ? applyTimeout(
-          this.options.platform.clock,
-          CATCH_UP_TIMEOUT_MS,
-          this.session.waitUntilCurrent(),
-        )
-      : Promise.reject(new ConnectionError());
+  /** Resolves once the device has downloaded everything that the server has. */
+  async waitUntilCurrent(): Promise<void> {
+    if (!this.session) {
+      throw new ConnectionError();
+    }
+    if (!this.session.isCurrent) {
+      const catchUp = new Promise<void>(resolve => this.catchUpListeners.push(resolve));
+      await applyTimeout(this.options.platform.clock, CATCH_UP_TIMEOUT_MS, catchUp);
+    }
   }
 
   async runWithSyncPaused<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -157,7 +159,8 @@ export class SyncEngine {
 
   private handleCurrentChange(isCurrent: boolean): void {
     if (isCurrent) {
-      this.restarts.resetRetryCount(SESSION_RETRY_KEY);
+      this.restarts.cancelRetries();
+      this.catchUpListeners.splice(0).forEach(listener => listener());
     }
     this.options.onStateChange({ isCurrent });
   }

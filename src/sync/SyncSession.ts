@@ -4,7 +4,7 @@ import { SerialQueue } from '@/storage/SerialQueue';
 
 import { startDownloads } from './download/startDownloads';
 import { SubscriptionSet, type SubscriptionEvents } from './download/SubscriptionSet';
-import { runLocalTransaction, type SyncContext } from './SyncContext';
+import { assertNotStopped, runLocalTransaction, type SyncContext } from './SyncContext';
 import { prepareQueue } from './upload/failedEntries';
 import { ImageUploader } from './upload/ImageUploader';
 import { RecordUploader } from './upload/RecordUploader';
@@ -14,18 +14,18 @@ import { RecordUploader } from './upload/RecordUploader';
  * ended access, a deleted collection and the account's default collection are known first.
  */
 export class SyncSession {
+  /** Whether the device has downloaded everything that the server has. */
+  isCurrent = false;
   /** Whether the downloads have been current at any time. */
   hasCaughtUp = false;
   private readonly abortController = new AbortController();
   private readonly registrationQueue = new SerialQueue();
-  private readonly catchUpListeners: (() => void)[] = [];
   private readonly context: SyncContext;
   private readonly events: SubscriptionEvents;
   private readonly subscriptions: SubscriptionSet;
   private readonly uploaders: (RecordUploader | ImageUploader)[];
   private readonly unsubscribeFromJournal: () => void;
   private registeredProfile: Profile;
-  private isCurrent = false;
 
   constructor(context: Omit<SyncContext, 'signal'>, events: SubscriptionEvents) {
     const { repository } = context.storage;
@@ -41,7 +41,9 @@ export class SyncSession {
     ];
     this.unsubscribeFromJournal = repository.subscribe(journal => this.handleJournal(journal));
     this.registeredProfile = repository.getJournal().profile;
-    this.registerDevice()
+    context.connection.records
+      .resetConnection()
+      .then(() => this.registerDevice())
       .then(serverTime => startDownloads(this.context, this.subscriptions, serverTime))
       .catch(error => this.reportError(error));
   }
@@ -53,12 +55,6 @@ export class SyncSession {
     Promise.allSettled([runLocalTransaction(this.context, prepareQueue)]).then(() =>
       this.startUploads(),
     );
-  }
-
-  async waitUntilCurrent(): Promise<void> {
-    if (!this.isCurrent) {
-      await new Promise<void>(resolve => this.catchUpListeners.push(resolve));
-    }
   }
 
   /** Stops at once. Resolves when the requests in flight have ended; their replies are discarded. */
@@ -79,9 +75,10 @@ export class SyncSession {
 
   private registerDevice(): Promise<number> {
     const { connection, userId } = this.context;
-    return this.registrationQueue.runTask(() =>
-      connection.devices.registerDevice(userId, this.registeredProfile),
-    );
+    return this.registrationQueue.runTask(() => {
+      assertNotStopped(this.context);
+      return connection.devices.registerDevice(userId, this.registeredProfile);
+    });
   }
 
   private handleJournal({ profile }: Journal): void {
@@ -98,7 +95,6 @@ export class SyncSession {
     this.events.onCurrentChange(isCurrent);
     if (isCurrent) {
       this.hasCaughtUp = true;
-      this.catchUpListeners.splice(0).forEach(listener => listener());
       this.retryUploads();
       this.context.storage.photoLoader.invalidateFiles();
     }

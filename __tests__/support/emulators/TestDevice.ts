@@ -101,10 +101,20 @@ export class TestDevice {
     this.services.connectivity.setOnline(isOnline);
   }
 
+  /** Avoids `expect`, which would format a diff at every poll. */
+  assertSynced() {
+    const { isCurrent, pendingCount } = this.syncState;
+    if (!isCurrent || pendingCount > 0) {
+      throw new Error(
+        `The device is not synced: isCurrent ${isCurrent}, pendingCount ${pendingCount}`,
+      );
+    }
+  }
+
   /** Waits for the downloads to catch up and the queue to drain. The clock runs meanwhile. */
   waitUntilSynced() {
     return waitUntil(
-      () => expect(this.syncState).toMatchObject({ isCurrent: true, pendingCount: 0 }),
+      () => this.assertSynced(),
       () => this.services.clock.advanceTime(CLOCK_STEP_MS),
     );
   }
@@ -114,6 +124,19 @@ export class TestDevice {
     this.setOnline(false);
     this.setOnline(true);
     return this.waitUntilSynced();
+  }
+
+  /** Makes the listeners whose path matches `pathPattern` deliver no documents, as if they lagged. */
+  dropRemoteChanges(pathPattern) {
+    const { records } = this.connection;
+    const { subscribeToChanges } = records;
+    records.subscribeToChanges = (query, { onValue, onError }) =>
+      subscribeToChanges(query, {
+        onValue: changes =>
+          onValue(pathPattern.test(query.path) ? { ...changes, documents: [] } : changes),
+        onError,
+      });
+    return this.reconnect();
   }
 
   async importPhotos(photoCount) {

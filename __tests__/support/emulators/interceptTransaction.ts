@@ -21,3 +21,26 @@ export function interceptTransaction(device) {
   });
   return interception;
 }
+
+/**
+ * Holds back the first read of the device's next Firestore transaction, as a stalled connection does.
+ * `started` resolves at that point; `resume` lets it go on, and resolves once its body has ended.
+ */
+export function delayTransaction(device) {
+  const { records } = device.connection;
+  const { runTransaction } = records;
+  const delay = {};
+  delay.started = new Promise(resolveStarted => {
+    records.runTransaction = body => {
+      records.runTransaction = runTransaction;
+      return runTransaction(
+        remote =>
+          new Promise((resolve, reject) => {
+            delay.resume = () => body(remote).then(resolve, reject);
+            resolveStarted();
+          }),
+      );
+    };
+  });
+  return delay;
+}

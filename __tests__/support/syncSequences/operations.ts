@@ -84,6 +84,16 @@ export const OPERATIONS = {
     run: step => editGame(step, 'teamsAndScores', { homeScore: String(step.choice) }),
   },
   addPhoto: { weight: 4, pickGame: pickEditableGame, run: addPhoto },
+  markFavoritePhoto: {
+    weight: 1,
+    pickGame: pickEditableGame,
+    async run({ device, game, choice }) {
+      const photo = pickItem(getGamePhotos(device.journal, game.id), choice);
+      if (photo) {
+        await device.actions.setPhotoFavorite(photo, !photo.isFavorite);
+      }
+    },
+  },
   removePhoto: {
     weight: 1,
     pickGame: pickEditableGame,
@@ -164,5 +174,6 @@ export const OPERATIONS = {
       return device.waitUntilSynced();
     },
   },
+  enterForeground: { weight: 1, run: ({ device }) => device.services.device.enterForeground() },
   relaunch: { weight: 2, run: ({ device }) => device.launch() },
 };

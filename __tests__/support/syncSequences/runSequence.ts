@@ -67,11 +67,13 @@ async function readSyncState(devices) {
   return {
     serverRecords,
     deviceRecords: devices.map(getDeviceRecords),
+    staleDeviceCount: devices.filter(device => !device.syncState.isCurrent).length,
     queueEntries: devices.flatMap(device => [...device.journal.syncQueue.values()]),
   };
 }
 
-export function expectConverged({ serverRecords, deviceRecords, queueEntries }) {
+export function expectConverged({ serverRecords, deviceRecords, staleDeviceCount, queueEntries }) {
+  expect(staleDeviceCount).toBe(0);
   expect(queueEntries).toEqual([]);
   expect(deviceRecords).toEqual(serverRecords);
 }
@@ -80,7 +82,10 @@ export function expectConverged({ serverRecords, deviceRecords, queueEntries }) 
 async function waitForConvergence(devices) {
   devices.forEach(device => device.setOnline(true));
   const convergence = waitUntil(
-    async () => expectConverged(await readSyncState(devices)),
+    async () => {
+      devices.forEach(device => device.assertSynced());
+      expectConverged(await readSyncState(devices));
+    },
     async () => {
       for (const { services, syncState } of devices) {
         await services.clock.advanceTime(CLOCK_STEP_MS);

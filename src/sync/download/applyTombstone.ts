@@ -4,6 +4,7 @@ import type { Game, Photo } from '@/domain/records';
 import type { JournalTransaction } from '@/storage/JournalTransaction';
 
 import { removeGame } from '../local/removeGame';
+import { restorePurgedPhoto } from '../local/restorePurgedPhoto';
 
 /** The reply to a restore can overtake the snapshot of the tombstone that it replaced. */
 function isRestoredSince(record: Game | Photo, tombstone: Tombstone): boolean {
@@ -26,7 +27,7 @@ function applyPhotoTombstone(
 ): Photo[] {
   const restoredAt = transaction.findQueueEntry('game', photo.gameId)?.restoredAt;
   if (restoredAt && tombstone.isDeletedWithGame) {
-    transaction.saveRecord('photo', { ...photo, uploadState: 'pending' }, { restoredAt });
+    restorePurgedPhoto(transaction, photo, restoredAt);
     return [];
   }
   transaction.removeRecord('photo', photo);

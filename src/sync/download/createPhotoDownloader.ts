@@ -1,7 +1,7 @@
 import { isRefusal } from '@/api/cloudErrors';
 import type { MediaStore } from '@/api/MediaStore';
 import { getMediaId } from '@/domain/cloud/media';
-import type { PhotoVariant } from '@/domain/photos';
+import { findPhoto, type PhotoVariant } from '@/domain/photos';
 import type { Photo } from '@/domain/records';
 import type { FileSystem } from '@/platform/FileSystem';
 import type { JournalStorage } from '@/storage/JournalStorage';
@@ -44,10 +44,12 @@ export function createPhotoDownloader(
     const temporaryPath = `${fileSystem.cacheDirectory}/${mediaId}.download`;
     try {
       const isFound = await createMediaStore(game.collectionId).download(mediaId, temporaryPath);
-      if (isFound) {
-        await photoFiles.storeFile(temporaryPath, photo, variant);
+      // The photo can leave the device during the download, with its collection or its account.
+      if (!isFound || !findPhoto(repository.getJournal(), photo.gameId, photo.id)) {
+        return false;
       }
-      return isFound;
+      await photoFiles.storeFile(temporaryPath, photo, variant);
+      return true;
     } catch (error) {
       // The server denies a request for a collection that it does not have yet.
       if (isRefusal(error, 'notAllowed')) {

@@ -6,6 +6,9 @@ import { runLocalTransaction, type SyncContext } from '../SyncContext';
 import { uploadChanges } from './uploadChanges';
 import { beginUploads, findReadyRecord, type QueuedRecord } from './uploadQueue';
 
+/** A transaction makes one request per document, so a full batch can time out on a slow connection. */
+const RETRY_BATCH_SIZE = 10;
+
 /** Records with the same key are sent together, and back off together. */
 function getBatchKey({ entry, parentId }: QueuedRecord): string {
   return `${entry.kind}:${parentId}`;
@@ -46,8 +49,10 @@ export class RecordUploader {
 
   private async uploadRecords(readyRecords: QueuedRecord[]): Promise<void> {
     for (const [batchKey, records] of groupByKey(readyRecords, getBatchKey)) {
+      const isRetry = this.retries.getRetryCount(batchKey) > 0;
+      const batchSize = isRetry ? RETRY_BATCH_SIZE : MAX_RECORDS_PER_REQUEST;
       try {
-        for (const batch of splitIntoChunks(records, MAX_RECORDS_PER_REQUEST)) {
+        for (const batch of splitIntoChunks(records, batchSize)) {
           await this.uploadBatch(batch.map(queued => queued.entry.id));
         }
         this.retries.resetRetryCount(batchKey);

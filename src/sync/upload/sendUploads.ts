@@ -5,7 +5,7 @@ import { getCollectionSubpath } from '@/domain/cloud/paths';
 import { resolveUpload } from '@/domain/cloud/resolveUpload';
 import type { Collection, SyncedKind } from '@/domain/records';
 
-import type { SyncContext } from '../SyncContext';
+import { assertNotStopped, type SyncContext } from '../SyncContext';
 import { isDeletedElsewhere, type Upload } from './uploadQueue';
 
 export type RemoteDocument = ServerDocument<SyncedKind>;
@@ -15,13 +15,19 @@ export interface AcceptedUpload {
   upload: Upload;
   /** What the server holds after the upload. */
   document: RemoteDocument;
+  /** Whether the server held a tombstone before it. */
+  wasPurged: boolean;
+}
+
+/** The rules let only its creator write a document, so this upload needs `updateRecords`. */
+interface DelegatedUpload extends Pick<AcceptedUpload, 'upload' | 'wasPurged'> {
+  status: 'delegated';
 }
 
 /** An `orphaned` photo is one that the server lacks, of a game that another device deleted. */
 export type UploadResult = AcceptedUpload | { status: 'refused' | 'orphaned'; upload: Upload };
 
-/** The rules let only its creator write a document, so a `delegated` one needs `updateRecords`. */
-type WriteResult = UploadResult | { status: 'delegated'; upload: Upload };
+type WriteResult = UploadResult | DelegatedUpload;
 
 export function readServerDocument(
   remote: RemoteTransaction,
@@ -63,16 +69,15 @@ async function readRemovedGameIds(
   );
 }
 
-function writeDocuments(
-  { connection, storage, userId }: SyncContext,
-  uploads: Upload[],
-): Promise<WriteResult[]> {
+function writeDocuments(context: SyncContext, uploads: Upload[]): Promise<WriteResult[]> {
+  const { connection, storage, userId } = context;
   const { deviceId } = storage.repository.getJournal().profile;
   return connection.records.runTransaction(async remote => {
     const [serverDocuments, removedGameIds] = await Promise.all([
       Promise.all(uploads.map(upload => readServerDocument(remote, upload))),
       readRemovedGameIds(remote, uploads, deviceId),
     ]);
+    assertNotStopped(context);
     return uploads.map((upload, index): WriteResult => {
       const { kind, gameId, restoredAt } = upload.entry;
       const serverDocument = serverDocuments[index];
@@ -80,21 +85,23 @@ function writeDocuments(
         return { status: 'orphaned', upload };
       }
       const document = resolveUpload(kind, serverDocument, upload.document, restoredAt);
+      const wasPurged = serverDocument !== null && isTombstone(serverDocument);
       if (document !== serverDocument) {
         if ('createdBy' in document && document.createdBy !== userId) {
-          return { status: 'delegated', upload };
+          return { status: 'delegated', upload, wasPurged };
         }
         remote.writeDocument(upload.path, document);
       }
-      return { status: 'accepted', upload, document };
+      return { status: 'accepted', upload, document, wasPurged };
     });
   });
 }
 
 async function delegateUploads(
-  { connection }: SyncContext,
-  uploads: Upload[],
+  context: SyncContext,
+  delegatedUploads: DelegatedUpload[],
 ): Promise<UploadResult[]> {
+  const uploads = delegatedUploads.map(({ upload }) => upload);
   if (uploads.length === 0) {
     return [];
   }
@@ -102,11 +109,15 @@ async function delegateUploads(
     ({ entry: { kind, restoredAt }, document }) => ({ kind, document, restoredAt }) as RecordUpdate,
   );
   const collectionId = uploads[0].parentId;
-  const { results } = await connection.callFunction('updateRecords', { collectionId, records });
+  assertNotStopped(context);
+  const { results } = await context.connection.callFunction('updateRecords', {
+    collectionId,
+    records,
+  });
   return results.map(({ isRefused, document }, index) =>
     isRefused || document === null
       ? { status: 'refused', upload: uploads[index] }
-      : { status: 'accepted', upload: uploads[index], document },
+      : { ...delegatedUploads[index], status: 'accepted', document },
   );
 }
 
@@ -162,13 +173,12 @@ export async function sendUploads(
   uploads: Upload[],
 ): Promise<UploadResult[]> {
   const writeResults = await writeDocuments(context, uploads);
-  const delegatedUploads = writeResults
-    .filter(result => result.status === 'delegated')
-    .map(result => result.upload);
+  const delegatedUploads = writeResults.filter(result => result.status === 'delegated');
   const results = [
     ...writeResults.filter(result => result.status !== 'delegated'),
     ...(await delegateUploads(context, delegatedUploads)),
   ];
+  assertNotStopped(context);
   return uploads[0].entry.kind === 'collection'
     ? Promise.all(results.map(result => deleteCollection(context, result)))
     : purgeDocuments(context, results);

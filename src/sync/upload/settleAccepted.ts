@@ -7,6 +7,7 @@ import type { JournalTransaction } from '@/storage/JournalTransaction';
 import { applyDocument } from '../local/applyDocument';
 import { removeGame } from '../local/removeGame';
 import { rescueGames } from '../local/rescueGames';
+import { restorePurgedPhoto } from '../local/restorePurgedPhoto';
 import { runLocalTransaction, runRemovalTransaction, type SyncContext } from '../SyncContext';
 import { isMissingOnServer, readServerDocument, type AcceptedUpload } from './sendUploads';
 import { createUpload, findSentEntry, hasUnsentImage, type Upload } from './uploadQueue';
@@ -18,6 +19,16 @@ function completeEntry(transaction: JournalTransaction, upload: Upload): void {
     transaction.putRecord('syncQueueEntry', { ...entry, restoredAt: null });
   } else if (entry) {
     transaction.removeRecord('syncQueueEntry', entry);
+  }
+}
+
+/** Queues the photos of a game that replaced its tombstone, since their own tombstones remain. */
+function restoreGamePhotos(transaction: JournalTransaction, { entry }: Upload): void {
+  const { kind, recordId, restoredAt } = entry;
+  if (kind === 'game' && restoredAt !== null) {
+    getGamePhotos(transaction.journal, recordId).forEach(photo =>
+      restorePurgedPhoto(transaction, photo, restoredAt),
+    );
   }
 }
 
@@ -78,11 +89,14 @@ export async function settleAccepted(
   results: AcceptedUpload[],
 ): Promise<void> {
   await runLocalTransaction(context, transaction => {
-    for (const { upload, document } of results) {
+    for (const { upload, document, wasPurged } of results) {
       // Without an entry, the record left this device while it was being sent.
       if (!isTombstone(document) && transaction.findRecord('syncQueueEntry', upload.entry.id)) {
         completeEntry(transaction, upload);
         applyDocument(transaction, upload.entry.kind, document);
+        if (wasPurged) {
+          restoreGamePhotos(transaction, upload);
+        }
       }
     }
   });

@@ -100,7 +100,9 @@ export async function withdrawUpload(
   );
   const isMissing = isMissingOnServer(upload, serverDocument);
   if (!isMissing && serverDocument !== null && isTombstone(serverDocument)) {
-    return settleAccepted(context, [{ status: 'accepted', upload, document: serverDocument }]);
+    return settleAccepted(context, [
+      { status: 'accepted', upload, document: serverDocument, wasPurged: true },
+    ]);
   }
   if (isMissing && serverDocument !== null) {
     await downloadGameImages(storage, upload.entry.gameId ?? recordId);
