@@ -94,6 +94,23 @@ describe('a deleted game', () => {
     expect(tablet.getGame(gameId)).toBeUndefined();
   });
 
+  it('leaves the queue when each change arrives before the reply to its purge', async () => {
+    await tablet.reconnect();
+    const { callFunction } = phone.connection;
+    phone.connection.callFunction = async (name, request) => {
+      const response = await callFunction(name, request);
+      const laterGameId = await tablet.logGame({ collectionId });
+      await waitUntil(() => expect(phone.getGame(laterGameId)).toBeDefined());
+      return response;
+    };
+
+    await phone.actions.deleteGame(gameId);
+    await phone.actions.purgeGame(gameId);
+
+    await phone.waitUntilSynced();
+    expect(phone.getGame(gameId)).toBeUndefined();
+  });
+
   it('stays deleted when it is purged weeks after an offline restore', async () => {
     await tablet.actions.deleteGame(gameId);
     await tablet.actions.restoreGame(gameId);

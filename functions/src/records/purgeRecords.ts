@@ -84,7 +84,10 @@ function writeTombstones(
       kind === 'game'
         ? await purgeGamePhotos(firestore, transaction, collectionId, tombstone)
         : [id];
-    transaction.set(reference, addSyncedAt(tombstone));
+    // A rewrite would reach the caller as a change, which makes it request the purge again.
+    if (tombstone !== document) {
+      transaction.set(reference, addSyncedAt(tombstone));
+    }
     return { isRefused, document: tombstone, photoIds };
   });
 }
