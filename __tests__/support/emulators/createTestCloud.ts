@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
+import { doc, getDocFromServer, setLogLevel } from 'firebase/firestore';
 
 import { createCloudConnection } from '@/api/createCloudConnection';
 import { FirestorePushService } from '@/api/FirestorePushService';
@@ -15,13 +15,25 @@ import { createTemporaryDirectory } from '../../../dev/fakes/temporaryDirectorie
 import { createTestIdentityProvider } from '../../../dev/testIdentities';
 
 const mediaDirectory = createTemporaryDirectory();
-const apps = [];
+const clients = [];
 
 // Otherwise the SDK logs each refusal.
 setLogLevel('silent');
 
+/**
+ * The emulator keeps the listeners of a closed stream and runs their queries after every write. This
+ * denied read is answered only after the emulator has received each earlier removal of a listener.
+ */
+async function flushListenerRemovals({ firestore }) {
+  await Promise.allSettled([getDocFromServer(doc(firestore, 'denied/denied'))]);
+}
+
 export function closeTestClouds() {
-  return Promise.all(apps.splice(0).map(deleteApp));
+  return Promise.all(
+    clients
+      .splice(0)
+      .map(client => flushListenerRemovals(client).then(() => deleteApp(client.auth.app))),
+  );
 }
 
 afterAll(closeTestClouds);
@@ -40,12 +52,14 @@ export function createTestCloud(
     persistence: inMemoryPersistence,
     appName: createRandomId(),
   });
-  apps.push(client.auth.app);
+  clients.push(client);
   const connection = createCloudConnection(
     platform,
     client,
     new FirestorePushService(platform, client),
   );
+  const { resetConnection } = connection.records;
+  connection.records.resetConnection = () => flushListenerRemovals(client).then(resetConnection);
   const mediaBehavior = { outcome: 'succeed', delayMs: 0 };
   if (!usesMediaFunction) {
     connection.createMediaStore = collectionId =>
