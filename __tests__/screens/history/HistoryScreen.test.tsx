@@ -63,7 +63,7 @@ function listDates() {
 it('offers to add a game to an empty journal', async () => {
   await openHistory({});
 
-  await pressButton('Add a game');
+  await pressButton('Log your first game');
 
   expect(await screen.findByRole('button', { name: 'Save game' })).toBeOnTheScreen();
 });

@@ -36,7 +36,7 @@ function buildOpponentRecords(teamCount, teamFields = {}) {
 it('leads from an empty journal to the Game Editor', async () => {
   await renderStats({});
 
-  await pressButton('Add a game you went to');
+  await pressButton('Log a game you went to');
 
   expect(await screen.findByRole('button', { name: 'Save game' })).toBeOnTheScreen();
 });

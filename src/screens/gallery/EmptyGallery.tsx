@@ -35,7 +35,7 @@ export function EmptyGallery({ filter, onClearFilter }: EmptyGalleryProps): Reac
       message="Add photos to a game and they are gathered here, season by season."
       action={
         activeGames.length === 0
-          ? { label: 'Add a game', onPress: () => navigation.navigate('GameEditor') }
+          ? { label: 'Log your first game', onPress: () => navigation.navigate('GameEditor') }
           : {
               label: 'Choose a game',
               onPress: () => navigation.navigate('Tabs', { screen: 'History' }),

@@ -55,7 +55,7 @@ export function HistoryScreen(screenProps: TabScreenProps<'History'>): ReactElem
           illustration="ticket"
           title="No games yet"
           message="Every game you log is listed here, ready to search by team or by what you wrote."
-          action={{ label: 'Add a game', onPress: openEditor }}
+          action={{ label: 'Log your first game', onPress: openEditor }}
         />
       </ScrollScreen>
     );

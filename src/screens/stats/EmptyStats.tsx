@@ -37,7 +37,7 @@ export function EmptyStats({ scope, onClearScope }: EmptyStatsProps): ReactEleme
           ? ATTENDANCE_HINT
           : 'Your teams’ records, your venues and your seasons add up here.'
       }
-      action={{ label: 'Add a game you went to', onPress: () => navigation.navigate('GameEditor') }}
+      action={{ label: 'Log a game you went to', onPress: () => navigation.navigate('GameEditor') }}
     />
   );
 }
