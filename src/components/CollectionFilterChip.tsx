@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { listCollections } from '@/domain/collections';
 import { useJournal } from '@/hooks/useJournal';
 
+import { listCollectionOptions } from './collectionOptions';
 import { FilterChip, type FilterChipProps } from './FilterChip';
 
 /** Renders nothing while the filter is off and the journal has at most one collection. */
@@ -10,14 +10,14 @@ export function CollectionFilterChip({
   value,
   onChange,
 }: Pick<FilterChipProps, 'value' | 'onChange'>): ReactElement | null {
-  const collections = listCollections(useJournal('collections'));
+  const options = listCollectionOptions(useJournal('collections', 'participants', 'profile'));
 
-  return collections.length > 1 || value !== undefined ? (
+  return options.length > 1 || value !== undefined ? (
     <FilterChip
       label="Collection"
       allLabel="All collections"
-      selectedLabel={collections.find(({ id }) => id === value)?.name}
-      listOptions={() => collections.map(({ id, name }) => ({ value: id, label: name }))}
+      selectedLabel={options.find(option => option.value === value)?.label}
+      listOptions={() => options}
       value={value}
       onChange={onChange}
     />

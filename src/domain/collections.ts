@@ -1,6 +1,5 @@
 import { createTimestamps } from './fieldGroups';
 import { createRandomId } from './ids';
-import type { Journal } from './journal';
 import type { Collection } from './records';
 import { getRole, type RoleSource } from './roles';
 import { compareStrings, normalizeWhitespace } from './text';
@@ -23,13 +22,16 @@ export function createCollectionRecord(
   };
 }
 
-/** Returns the undeleted collections, oldest first. */
-export function listCollections(journal: Pick<Journal, 'collections'>): Collection[] {
+/** Returns the undeleted collections: the user's own and then other people's, each oldest first. */
+export function listCollections(journal: RoleSource): Collection[] {
+  const isOwned = ({ id }: Collection): boolean => getRole(journal, id) === 'owner';
   return [...journal.collections.values()]
     .filter(collection => collection.deletedAt === null)
     .sort(
       (left, right) =>
-        compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id),
+        Number(isOwned(right)) - Number(isOwned(left)) ||
+        compareStrings(left.createdAt, right.createdAt) ||
+        compareStrings(left.id, right.id),
     );
 }
 

@@ -5,7 +5,12 @@ import { GalleryScreen } from '@/screens/gallery/GalleryScreen';
 
 import { buildSharedRecords } from '../../support/buildSharedRecords';
 import { chooseOption, openTab, pressButton } from '../../support/editorSteps';
-import { buildCollection, buildGame, buildPhoto } from '../../support/recordFactories';
+import {
+  buildCollection,
+  buildGame,
+  buildParticipant,
+  buildPhoto,
+} from '../../support/recordFactories';
 import { renderSeededApp } from '../../support/renderSeededApp';
 
 const RECORDS = {
@@ -51,6 +56,22 @@ it('shows photos by season, without tickets', async () => {
   const headings = screen.getAllByRole('heading', { name: / season$/ });
   expect(headings.map(heading => heading.props.children)).toEqual(['2026 season', '2024 season']);
   expect(countPhotos()).toBe(3);
+});
+
+it('tells the user’s collection from a friend’s of the same name', async () => {
+  const records = buildSharedRecords('viewer');
+  Object.assign(records.collection[1], { name: 'My games', createdAt: '2020-01-01T00:00:00.000Z' });
+  records.participant.push({
+    ...buildParticipant('family', 'owner', 'owner'),
+    displayLabel: 'Dad',
+  });
+  await openGallery(records);
+
+  await pressButton(/^Collection/);
+
+  const [ownOption, sharedOption] = await screen.findAllByRole('radio', { name: /^My games/ });
+  expect(ownOption).toHaveAccessibleName('My games, Private');
+  expect(sharedOption).toHaveAccessibleName('My games, Shared by Dad');
 });
 
 it('combines the favourites and collection filters', async () => {

@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CollectionSummary, SyncState } from '@/domain/collectionSummaries';
 import type { Role } from '@/domain/records';
-import { findOwnerParticipant } from '@/domain/sharing/participants';
+import { describeSharedStatus } from '@/domain/sharing/describeSharedStatus';
 import { ROLE_LABELS } from '@/domain/sharing/sharingText';
 import { useJournal } from '@/hooks/useJournal';
 import { useServices } from '@/hooks/useServices';
@@ -33,15 +33,15 @@ const SYNC_STATE_TAGS: Record<SyncState, StatusTagProps> = {
 export function CollectionStatus({ summary }: { summary: CollectionSummary }): ReactElement {
   const { cloud } = useServices();
   const { collection, role, syncState } = summary;
-  const owner = findOwnerParticipant(useJournal('participants'), collection);
-  const sharedLabel = owner && role !== 'owner' ? `Shared by ${owner.displayLabel}` : 'Shared';
+  const journal = useJournal('collections', 'participants', 'profile');
+  const sharedStatus = describeSharedStatus(journal, collection);
 
   return (
     <View style={styles.tags}>
       {collection.isShared ? (
-        <StatusTag label={sharedLabel} icon={Users} background="primaryContainer" />
+        <StatusTag label={sharedStatus} icon={Users} background="primaryContainer" />
       ) : (
-        <StatusTag label="Private" icon={Lock} />
+        <StatusTag label={sharedStatus} icon={Lock} />
       )}
       <StatusTag label={ROLE_LABELS[role]} icon={ROLE_ICONS[role]} />
       {cloud && <StatusTag {...SYNC_STATE_TAGS[syncState]} />}

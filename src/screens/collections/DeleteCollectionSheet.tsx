@@ -8,7 +8,7 @@ import { Notice } from '@/components/Notice';
 import { OptionRow } from '@/components/OptionRow';
 import { ProgressPanel } from '@/components/ProgressPanel';
 import { Sheet } from '@/components/Sheet';
-import { toCollectionOption } from '@/components/toCollectionOption';
+import { toCollectionOption } from '@/components/collectionOptions';
 import { listCollectionChoices } from '@/domain/collectionChoices';
 import type { CollectionSummary } from '@/domain/collectionSummaries';
 import { RETENTION_DAY_COUNT } from '@/domain/deletion';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { OptionSheet } from '@/components/OptionSheet';
 import { SelectField } from '@/components/SelectField';
-import { toCollectionOption } from '@/components/toCollectionOption';
+import { toCollectionOption } from '@/components/collectionOptions';
 import { listCollectionChoices } from '@/domain/collectionChoices';
 import { useJournal } from '@/hooks/useJournal';
 

@@ -14,7 +14,7 @@ import { EmptyGallery } from './EmptyGallery';
 import { PhotoGrid } from './PhotoGrid';
 
 export function GalleryScreen(): ReactElement {
-  const collections = listCollections(useJournal('collections'));
+  const collections = listCollections(useJournal('collections', 'participants', 'profile'));
   const [chosenCollectionId, setChosenCollectionId] = useState<string>();
   const [isFavoriteOnly, setIsFavoriteOnly] = useState(false);
   // The chosen collection can be deleted while this tab stays mounted.

@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { Notice } from '@/components/Notice';
 import { OptionSheet } from '@/components/OptionSheet';
 import { SelectField } from '@/components/SelectField';
-import { toCollectionOption } from '@/components/toCollectionOption';
+import { toCollectionOption } from '@/components/collectionOptions';
 import { canEditGame } from '@/domain/gameEditor/drafts';
 import type { GameFormValues } from '@/domain/gameForm';
 import { canDeleteRecord } from '@/domain/roles';

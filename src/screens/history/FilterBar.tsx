@@ -16,7 +16,15 @@ interface FilterBarProps {
 
 /** The filters in use come first, and the row restarts when they change, so they are in view. */
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
-  const journal = useJournal('activeGames', 'collections', 'teams', 'leagues', 'venues');
+  const journal = useJournal(
+    'activeGames',
+    'collections',
+    'participants',
+    'profile',
+    'teams',
+    'leagues',
+    'venues',
+  );
   const activeFields = FILTER_FIELDS.filter(field => filter[field.key]);
   const inactiveFields = FILTER_FIELDS.filter(field => !filter[field.key]);
 

@@ -1,15 +1,16 @@
+import { listCollectionOptions } from '@/components/collectionOptions';
 import type { Option } from '@/components/OptionSheet';
 import { toCatalogOption } from '@/components/toCatalogOption';
 import { countGamesByRecordId } from '@/domain/catalog/catalogUsage';
 import { getCatalogRecords } from '@/domain/catalogRecords';
-import { listCollections } from '@/domain/collections';
 import type { GameFilter } from '@/domain/filterGames';
 import { getRecord, type Catalog, type Journal } from '@/domain/journal';
 import type { CatalogKind } from '@/domain/records';
+import type { RoleSource } from '@/domain/roles';
 import { listSeasons } from '@/domain/seasons';
 import { compareStrings } from '@/domain/text';
 
-type OptionSource = Catalog & Pick<Journal, 'activeGames' | 'collections'>;
+type OptionSource = Catalog & RoleSource & Pick<Journal, 'activeGames'>;
 
 export interface FilterField {
   key: Exclude<keyof GameFilter, 'isAttendedOnly'>;
@@ -60,7 +61,6 @@ export const FILTER_FIELDS: readonly FilterField[] = [
     label: 'Collection',
     allLabel: 'All collections',
     getValueLabel: ({ collections }, collectionId) => collections.get(collectionId)?.name,
-    listOptions: journal =>
-      listCollections(journal).map(({ id, name }) => ({ value: id, label: name })),
+    listOptions: listCollectionOptions,
   },
 ];
