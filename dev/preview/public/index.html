@@ -25,6 +25,11 @@
       textarea {
         outline: none;
       }
+      /* A covered screen keeps its size on a phone. At zero size, a list would mount every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
