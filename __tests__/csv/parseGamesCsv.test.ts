@@ -138,6 +138,18 @@ describe('date order', () => {
     });
   });
 
+  it('asks about dates that are in order only with the year first', () => {
+    const dates = ['19-08-09', '19-08-24', '19-09-14', '19-10-05', '20-01-18', '20-02-01'];
+    const result = parseDates(dates);
+    expect(result).toMatchObject({ dateOrder: 'yearFirst', isDateOrderAmbiguous: true });
+    expect(result.games.map(game => game.date)).toEqual(dates.map(date => `20${date}`));
+  });
+
+  it('does not ask about day-first dates that could also start with the year', () => {
+    const dates = ['09-08-19', '24-08-19', '14-09-19', '05-10-19', '18-01-20', '01-02-20'];
+    expect(parseDates(dates)).toMatchObject({ dateOrder: 'dayFirst', isDateOrderAmbiguous: false });
+  });
+
   it('takes the century from options.today', () => {
     expect(parseDates(['1 May 31', '1 May 32'], { today: '2030-06-01' }).games).toMatchObject([
       { date: '2031-05-01' },
@@ -235,4 +247,12 @@ describe('limits', () => {
   it('refuses 20,001 rows', () => {
     expect(() => parseGamesCsv(HEADER + `\n${ROW}`.repeat(20_001))).toThrow('20,000 rows');
   });
+});
+
+it.each([
+  ['5-2', true],
+  ['2-5', false],
+])('with eight home wins and then %s, sets hasOneSidedScores to %s', (lastScore, expected) => {
+  const lines = [HEADER, ...Array(8).fill(ROW), `2020-04-01,Terns,Mules,${lastScore}`];
+  expect(parseLines(lines).hasOneSidedScores).toBe(expected);
 });

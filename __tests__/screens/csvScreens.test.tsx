@@ -75,7 +75,7 @@ describe('import', () => {
     await chooseColumn('Away team', 'Vieras');
     await chooseColumn('Score', 'Tulos');
     expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
-    await pressRadio('Month first');
+    await pressRadio('Month');
     await pressRadio('Away');
     await pressButton('Continue');
     await screen.findByRole('button', { name: 'Import 1 game' });

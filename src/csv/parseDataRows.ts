@@ -3,7 +3,7 @@ import { createDetailsParser, type DetailsParser } from './createDetailsParser';
 import type { CsvGame, RejectedRow, Rejection } from './CsvGame';
 import type { DateCell } from './detectDateOrder';
 import type { DataRow } from './listDataRows';
-import type { DateOrder } from './parseDateCell';
+import { FIRST_PART_NAMES, type DateOrder } from './parseDateCell';
 import { parseGameRow, type AcceptedRow, type OrderedScore, type RowFormat } from './parseGameRow';
 
 export interface FileFormat extends RowFormat {
@@ -19,16 +19,28 @@ export interface ParsedRows {
   hasUnnamedResults: boolean;
   /** The first ambiguous score that depends on the score order, or else the first of any. */
   scoreExample: OrderedScore | null;
+  /** Whether the score order gives one side every win, as it would if the winner's score came first. */
+  hasOneSidedScores: boolean;
 }
 
-function describeDateError({ text, dayFirst, monthFirst }: DateCell): string {
+const MIN_ONE_SIDED_SCORE_COUNT = 8;
+
+function areScoresOneSided(games: readonly CsvGame[]): boolean {
+  const marginSigns = games
+    .map(({ homeScore, awayScore }) => Math.sign((homeScore ?? 0) - (awayScore ?? 0)))
+    .filter(sign => sign !== 0);
+  return marginSigns.length >= MIN_ONE_SIDED_SCORE_COUNT && new Set(marginSigns).size === 1;
+}
+
+function describeDateError({ text, dayFirst, monthFirst }: DateCell, dateOrder: DateOrder): string {
   if (text === '') {
     return 'The date is missing.';
   }
   if (dayFirst === null && monthFirst === null) {
     return `“${getExcerpt(text)}” isn’t a date with a valid day, month and year.`;
   }
-  const [cellPart, filePart] = dayFirst ? ['day', 'month'] : ['month', 'day'];
+  const cellPart = dayFirst ? 'day' : 'month';
+  const filePart = FIRST_PART_NAMES[dateOrder];
   return `The date “${getExcerpt(text)}” has the ${cellPart} first, but this file is read ${filePart} first.`;
 }
 
@@ -42,7 +54,7 @@ function parseDataRow(
   }
   const date = dateCell[format.dateOrder];
   return date === null
-    ? { cause: describeDateError(dateCell) }
+    ? { cause: describeDateError(dateCell, format.dateOrder) }
     : parseGameRow(cells, date, format, parseDetails);
 }
 
@@ -53,7 +65,8 @@ export function* parseDataRows(
   startFraction: number,
 ): Generator<number, ParsedRows> {
   const parseDetails = createDetailsParser();
-  const parsedRows: ParsedRows = {
+  const orderedGames: CsvGame[] = [];
+  const parsedRows: Omit<ParsedRows, 'hasOneSidedScores'> = {
     games: [],
     rejectedRows: [],
     unreadScores: [],
@@ -70,6 +83,9 @@ export function* parseDataRows(
       if (result.unreadScoreText !== '') {
         parsedRows.unreadScores.push({ lineNumber: row.lineNumber, text: result.unreadScoreText });
       }
+      if (result.orderedScore) {
+        orderedGames.push(result.game);
+      }
       parsedRows.hasUnnamedResults ||= result.hasUnnamedResult;
       if (!scoreExample || (result.orderedScore?.isAmbiguous && !scoreExample.isAmbiguous)) {
         parsedRows.scoreExample = result.orderedScore;
@@ -77,5 +93,5 @@ export function* parseDataRows(
     }
     yield startFraction + ((1 - startFraction) * index) / rows.length;
   }
-  return parsedRows;
+  return { ...parsedRows, hasOneSidedScores: areScoresOneSided(orderedGames) };
 }

@@ -5,18 +5,36 @@ import { normalizeName } from '@/domain/text';
 import { MONTHS_BY_NAME, WEEKDAY_WORDS } from './calendarNames';
 import { normalizeDigits } from './cellText';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
+
+export const FIRST_PART_NAMES: Record<DateOrder, string> = {
+  dayFirst: 'day',
+  monthFirst: 'month',
+  yearFirst: 'year',
+};
 
 /** The date that a cell means in each order, or null if it is no date in that order. */
 export type DateCandidates = Record<DateOrder, IsoDate | null>;
 
 /**
  * Each `pattern` matches a cell's words, joined by spaces. `parts` names its groups in order, and
- * `monthFirstParts` does so for a month-first file where that differs.
+ * the other two do so for a month-first or year-first file where that differs.
  */
-const DATE_FORMATS: { pattern: RegExp; parts: string; monthFirstParts?: string }[] = [
+const DATE_FORMATS: {
+  pattern: RegExp;
+  parts: string;
+  monthFirstParts?: string;
+  yearFirstParts?: string;
+}[] = [
   // 2019-08-09, 2019/8/9, 2019 Aug 9
   { pattern: /^(\d{4}) (\d\d?|[a-z]+) (\d\d?)$/, parts: 'YMD' },
+  // 09/08/19, 19-08-09
+  {
+    pattern: /^(\d\d) (\d\d?) (\d\d)$/,
+    parts: 'DMY',
+    monthFirstParts: 'MDY',
+    yearFirstParts: 'YMD',
+  },
   // 09/08/2019, 9.8.19, 8-9-19
   { pattern: /^(\d\d?) (\d\d?) (\d\d|\d{4})$/, parts: 'DMY', monthFirstParts: 'MDY' },
   // 9th August 2019, 09-Aug-19
@@ -76,14 +94,15 @@ export function parseDateCell(cell: string, maxYear: number): DateCandidates {
     .filter(word => !IGNORED_WORDS.has(word))
     .join(' ')
     .replace(TUESDAY_PATTERN, '');
-  for (const { pattern, parts, monthFirstParts } of DATE_FORMATS) {
+  for (const { pattern, parts, monthFirstParts, yearFirstParts } of DATE_FORMATS) {
     const values = pattern.exec(dateText)?.slice(1);
     if (values) {
       const dayFirst = buildDate(values, parts, maxYear);
       const monthFirst = monthFirstParts ? buildDate(values, monthFirstParts, maxYear) : dayFirst;
-      return { dayFirst, monthFirst };
+      const yearFirst = yearFirstParts ? buildDate(values, yearFirstParts, maxYear) : dayFirst;
+      return { dayFirst, monthFirst, yearFirst };
     }
   }
   const serialDate = parseSerialDate(text, maxYear);
-  return { dayFirst: serialDate, monthFirst: serialDate };
+  return { dayFirst: serialDate, monthFirst: serialDate, yearFirst: serialDate };
 }

@@ -5,7 +5,7 @@ import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { getExcerpt } from '@/csv/cellText';
 import type { DateCell } from '@/csv/detectDateOrder';
-import type { DateOrder } from '@/csv/parseDateCell';
+import { FIRST_PART_NAMES, type DateOrder } from '@/csv/parseDateCell';
 import { useDateFormat } from '@/hooks/useDateFormat';
 
 interface DateOrderSectionProps {
@@ -16,8 +16,9 @@ interface DateOrderSectionProps {
 }
 
 const OPTIONS = [
-  { value: 'dayFirst', label: 'Day first' },
-  { value: 'monthFirst', label: 'Month first' },
+  { value: 'dayFirst', label: 'Day' },
+  { value: 'monthFirst', label: 'Month' },
+  { value: 'yearFirst', label: 'Year' },
 ] as const;
 
 export function DateOrderSection({
@@ -26,25 +27,30 @@ export function DateOrderSection({
   onChange,
 }: DateOrderSectionProps): ReactElement {
   const { formatDate } = useDateFormat();
+  const canStartWithYear = example.yearFirst !== null && example.yearFirst !== example.dayFirst;
+  const options = OPTIONS.filter(option => canStartWithYear || option.value !== 'yearFirst');
 
   function describeExample(): string {
-    const { dayFirst, monthFirst } = example;
     const text = `“${getExcerpt(example.text)}”`;
     if (value !== null) {
       const date = example[value];
       return date ? `${text} is read as ${formatDate(date)}.` : `${text} can’t be read that way.`;
     }
-    return dayFirst && monthFirst
-      ? `Is ${text} ${formatDate(dayFirst)} (day first) or ${formatDate(monthFirst)} (month first)?`
+    const readings = options.flatMap(({ value: dateOrder }) => {
+      const date = example[dateOrder];
+      return date ? `${formatDate(date)} (${FIRST_PART_NAMES[dateOrder]} first)` : [];
+    });
+    return readings.length > 1 || canStartWithYear
+      ? `Is ${text} ${readings.join(' or ')}?`
       : 'Some dates have the day first and others the month. Which should be imported?';
   }
 
   return (
-    <Section title="Day or month first?">
+    <Section title="What comes first in a date?">
       <AppText aria-live="polite" color="textSecondary">
         {describeExample()}
       </AppText>
-      <SegmentedControl label="Date order" options={OPTIONS} value={value} onChange={onChange} />
+      <SegmentedControl label="Date order" options={options} value={value} onChange={onChange} />
     </Section>
   );
 }

@@ -9,7 +9,7 @@ import { formatCount } from '@/domain/text';
 import { describeRejectedRow } from './importText';
 import { RejectedRowList } from './RejectedRowList';
 
-/** Says which rows and scores the import would leave out. */
+/** Says which rows and scores the import would leave out or could misread. */
 export function ReviewNotices({ parsedCsv }: { parsedCsv: ParsedCsv }): ReactElement {
   const [isListOpen, setIsListOpen] = useState(false);
   const { games, rejectedRows, unreadScores } = parsedCsv;
@@ -36,6 +36,13 @@ export function ReviewNotices({ parsedCsv }: { parsedCsv: ParsedCsv }): ReactEle
         <Notice
           title={`${formatCount(unreadScores.length, 'score isn’t', 'scores aren’t')} clear`}
           message={`Text such as “${getExcerpt(unreadScores[0].text)}” on line ${unreadScores[0].lineNumber} goes into the game’s notes, and the game has no score.`}
+        />
+      )}
+      {parsedCsv.hasOneSidedScores && (
+        <Notice
+          tone="warning"
+          title="Does the winner’s score come first?"
+          message="Read this way, the same side wins every game that isn’t a draw. If your sheet puts the higher score first, add a “Winner” column with the winning team’s name, then choose the file again."
         />
       )}
       {isListOpen && (
