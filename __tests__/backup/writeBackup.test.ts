@@ -157,9 +157,10 @@ describe('saving or sending', () => {
     expect(existsSync(services.shareSheet.sharedFiles[0].path)).toBe(true);
   });
 
-  it('records nothing when the share sheet is closed', async () => {
+  it('records nothing when the user closes the share sheet without sending', async () => {
     const { actions, services, getJournal } = await createDevice(RECORDS);
     services.shareSheet.shouldCancel = true;
+    jest.spyOn(services.dialogs, 'showDialog').mockResolvedValue(null);
     expect(await actions.exportBackup({ includesPhotos: false, destination: 'send' })).toBeNull();
     expect(getJournal().profile.lastBackupAt).toBeNull();
   });

@@ -39,6 +39,15 @@ describe('Back up', () => {
     expect(services.shareSheet.sharedFiles).toMatchObject([{ mimeType: 'application/zip' }]);
   });
 
+  it('shows the summary of a sent backup that the share sheet reported as cancelled', async () => {
+    const { services } = await renderSeededApp(RECORDS);
+    services.shareSheet.shouldCancel = true;
+    await openSetting('Back up');
+    await pressButton('Send backup');
+    await pressDialogButton('I sent it');
+    expect(await screen.findByRole('heading', { name: 'Backup made' })).toBeOnTheScreen();
+  });
+
   it('names the cause of a failure', async () => {
     const { services } = await renderSeededApp(RECORDS);
     services.fileSystem.freeSpace = 1e6;
