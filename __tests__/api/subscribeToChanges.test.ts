@@ -66,9 +66,13 @@ describe('more than a page of documents with one timestamp', () => {
     ]);
   });
 
-  it('arrives whole when the timestamp is inside the overlap', async () => {
+  it('leaves a cursor that covers a late write before a recent page boundary', async () => {
     await seedDocuments(ids, SERVER_TIME);
+    await seedDocuments(['latest'], SERVER_TIME + 2 * CURSOR_OVERLAP_MS);
+    const { cursor } = (await collectChanges(0)).at(-1);
 
-    expect((await collectChanges(0)).at(-1).ids).toEqual(ids);
+    await seedDocuments(['late'], SERVER_TIME - 1);
+
+    expect((await collectChanges(cursor)).flatMap(changes => changes.ids)).toContain('late');
   });
 });

@@ -7,7 +7,6 @@ import {
   startAfter,
   Timestamp,
   type Firestore,
-  type QueryConstraint,
   type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
@@ -35,20 +34,31 @@ export function subscribeToChanges(
   { path, cursor, serverTime }: ChangesQuery,
   { onValue, onError }: Observer<RemoteChanges>,
 ): () => void {
-  const recentTime = serverTime - CURSOR_OVERLAP_MS;
   let latestTime = serverTime;
+  let maxCursor = Infinity;
 
-  function startListener(start: QueryConstraint, isPaged: boolean): () => void {
-    const constraints = [orderBy('syncedAt'), start, ...(isPaged ? [limit(PAGE_SIZE)] : [])];
+  function startListener(start: Timestamp | QueryDocumentSnapshot): () => void {
     return onSnapshot(
-      query(collection(firestore, path), ...constraints),
+      query(collection(firestore, path), orderBy('syncedAt'), startAfter(start), limit(PAGE_SIZE)),
       { includeMetadataChanges: true },
-      snapshot => handleSnapshot(snapshot, isPaged && snapshot.size === PAGE_SIZE),
+      handleSnapshot,
       onError,
     );
   }
 
-  function handleSnapshot(snapshot: QuerySnapshot, isFullPage: boolean): void {
+  /** Returns the cursor of the page that ends with `lastDocument`. */
+  function startNextPage(lastDocument: QueryDocumentSnapshot): number {
+    const lastTime = getSyncedAt(lastDocument);
+    unsubscribe();
+    unsubscribe = startListener(lastDocument);
+    // A recent write can still become visible before `lastDocument`; the next query must cover it.
+    if (lastTime > serverTime - CURSOR_OVERLAP_MS) {
+      maxCursor = Math.min(maxCursor, lastTime);
+    }
+    return lastTime;
+  }
+
+  function handleSnapshot(snapshot: QuerySnapshot): void {
     const documents: RawDocument[] = [];
     for (const change of snapshot.docChanges()) {
       if (change.type !== 'removed') {
@@ -56,25 +66,14 @@ export function subscribeToChanges(
         latestTime = Math.max(latestTime, getSyncedAt(change.doc));
       }
     }
-    const { fromCache } = snapshot.metadata;
-    if (fromCache || !isFullPage) {
-      onValue({ documents, cursor: fromCache ? null : latestTime, isCurrent: !fromCache });
-      return;
+    if (snapshot.metadata.fromCache) {
+      return onValue({ documents, cursor: null, isCurrent: false });
     }
-    const lastDocument = snapshot.docs[PAGE_SIZE - 1];
-    const lastTime = getSyncedAt(lastDocument);
-    unsubscribe();
-    // A page boundary among recent writes could skip one that becomes visible late.
-    unsubscribe =
-      lastTime <= recentTime
-        ? startListener(startAfter(lastDocument), true)
-        : startListener(startAfter(Timestamp.fromMillis(recentTime)), false);
-    onValue({ documents, cursor: lastTime, isCurrent: false });
+    const isCurrent = snapshot.size < PAGE_SIZE;
+    const deliveredTime = isCurrent ? latestTime : startNextPage(snapshot.docs[PAGE_SIZE - 1]);
+    onValue({ documents, cursor: Math.min(deliveredTime, maxCursor), isCurrent });
   }
 
-  let unsubscribe = startListener(
-    startAfter(Timestamp.fromMillis(Math.max(0, cursor - CURSOR_OVERLAP_MS))),
-    true,
-  );
+  let unsubscribe = startListener(Timestamp.fromMillis(Math.max(0, cursor - CURSOR_OVERLAP_MS)));
   return () => unsubscribe();
 }
