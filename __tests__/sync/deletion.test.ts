@@ -21,6 +21,11 @@ function listRecoverableIds(device) {
   return listRecoverableGames(device.journal, device.services.clock.getTime()).map(({ id }) => id);
 }
 
+function hasServerImage(photoId) {
+  const downloadPath = `${phone.services.fileSystem.cacheDirectory}/image`;
+  return phone.connection.createMediaStore(collectionId).download(photoId, downloadPath);
+}
+
 beforeEach(async () => {
   [phone, tablet] = await startDevicePair({ usesMediaFunction: true });
   collectionId = (await phone.actions.createCollection('Cup')).id;
@@ -71,10 +76,21 @@ describe('a deleted game', () => {
       await waitUntil(() => expect(device.services.fileSystem.listDocumentFiles()).toEqual([]));
       expect([device.journal.games.size, device.journal.photosByGameId.size]).toEqual([0, 0]);
     }
-    const downloadPath = `${phone.services.fileSystem.cacheDirectory}/image`;
-    expect(
-      await phone.connection.createMediaStore(collectionId).download(photo.id, downloadPath),
-    ).toBe(false);
+    expect(await hasServerImage(photo.id)).toBe(false);
+  });
+
+  it('leaves no image on the server of a photo whose record had not followed it', async () => {
+    const delay = delayTransaction(phone);
+    await phone.addPhoto(gameId);
+    await delay.started;
+    const [{ recordId }] = phone.journal.syncQueue.values();
+    expect(await hasServerImage(recordId)).toBe(true);
+    await phone.actions.deleteGame(gameId);
+    await phone.actions.purgeGame(gameId);
+
+    await phone.reconnect();
+
+    await waitUntil(async () => expect(await hasServerImage(recordId)).toBe(false));
   });
 
   it('leaves a device whose upload of it was in flight during the purge', async () => {

@@ -71,12 +71,12 @@ it(
   'brings back no purged game that nobody restored',
   () =>
     checkProperty(({ history, visibleGames }) => {
-      // The server refuses the deletion of a friend who has lost the right to edit.
-      const hasRoleChange = history.friendRoles.length > 1;
+      // The server refuses the deletion of a participant who has lost the right to edit.
+      const hasRoleChange = history.participantRoles.length > 1;
       const purgedIds = history.purges
         .filter(
-          ({ gameId, isByFriend }) =>
-            !history.restoredIds.has(gameId) && !(isByFriend && hasRoleChange),
+          ({ gameId, isByParticipant }) =>
+            !history.restoredIds.has(gameId) && !(isByParticipant && hasRoleChange),
         )
         .map(purge => purge.gameId);
 

@@ -179,7 +179,7 @@ describe.each([
   });
 });
 
-it('rescues nothing into a default collection that is shared', async () => {
+it('relocates nothing into a default collection that is shared', async () => {
   const ownGameId = await editor.logGame({ notes: 'Own' });
   await editor.shareCollection(editor.getGame(ownGameId).collectionId, owner, 'viewer');
   editor.setOnline(false);

@@ -159,7 +159,7 @@ export class SyncEngine {
 
   private handleCurrentChange(isCurrent: boolean): void {
     if (isCurrent) {
-      this.restarts.cancelRetries();
+      this.restarts.resetRetryCount(SESSION_RETRY_KEY);
       this.catchUpListeners.splice(0).forEach(listener => listener());
     }
     this.options.onStateChange({ isCurrent });

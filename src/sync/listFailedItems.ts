@@ -2,7 +2,7 @@ import { formatScoreLine } from '@/domain/gameText';
 import type { Journal } from '@/domain/journal';
 
 import { findQueuedRecord, type QueuedRecord } from './upload/uploadQueue';
-import { REVERTED_MESSAGE } from './upload/withdrawUpload';
+import { REVERTED_MESSAGE } from './upload/revertUpload';
 
 export interface FailedItem {
   /** The id of the queue entry. */

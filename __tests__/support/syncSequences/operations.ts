@@ -5,35 +5,35 @@ import { canDeleteRecord, canEditGames } from '@/domain/roles';
 
 import { buildEditDraft } from '../testStorage';
 
-function pickItem(items, choice) {
-  return items[choice % items.length];
+function selectItem(items, randomIndex) {
+  return items[randomIndex % items.length];
 }
 
-function pickEditableGame({ journal }, choice) {
-  return pickItem(
+function selectEditableGame({ journal }, randomIndex) {
+  return selectItem(
     journal.activeGames.filter(game => canEditGames(journal, game.collectionId)),
-    choice,
+    randomIndex,
   );
 }
 
-function pickDeletableGame({ journal }, choice) {
-  return pickItem(
+function selectDeletableGame({ journal }, randomIndex) {
+  return selectItem(
     journal.activeGames.filter(game => canDeleteRecord(journal, game.collectionId, game)),
-    choice,
+    randomIndex,
   );
 }
 
-function pickRecoverableGame({ journal, services }, choice) {
-  return pickItem(listRecoverableGames(journal, services.clock.getTime()), choice);
+function selectRecoverableGame({ journal, services }, randomIndex) {
+  return selectItem(listRecoverableGames(journal, services.clock.getTime()), randomIndex);
 }
 
 async function addPhoto({ device, game, history }) {
   history.photos.push({ marker: game.seatLabel, image: await device.addPhoto(game.id) });
 }
 
-async function editGame({ device, game, history, friend }, group, changes) {
-  // Only the friend can lose the right to edit.
-  if ((await device.editGame(game.id, changes)) === game.id && device !== friend) {
+async function editGame({ device, game, history, participant }, group, changes) {
+  // Only the participant can lose the right to edit.
+  if ((await device.editGame(game.id, changes)) === game.id && device !== participant) {
     const timestamp = device.getGame(game.id).fieldUpdatedAt[group];
     history.edits.push({ gameId: game.id, marker: game.seatLabel, group, timestamp });
   }
@@ -54,41 +54,41 @@ async function restoreBackup({ device, history, backups }, mode) {
 }
 
 /**
- * What a user can do on a device, with its relative frequency. An operation with `pickGame` is skipped
+ * What a user can do on a device, with its relative frequency. An operation with `selectGame` is skipped
  * if that finds no game. A game's `seatLabel` is a unique marker that its copies keep.
  */
 export const OPERATIONS = {
   logGame: {
     weight: 4,
-    async run({ device, choice, history, collectionId }) {
-      const isShared = choice % 3 > 0 && canEditGames(device.journal, collectionId);
+    async run({ device, randomIndex, history, collectionId }) {
+      const isShared = randomIndex % 3 > 0 && canEditGames(device.journal, collectionId);
       const seatLabel = `Game ${history.markers.length}`;
       const gameId = await device.logGame({
         seatLabel,
         collectionId: isShared ? collectionId : null,
       });
       history.markers.push(seatLabel);
-      if (choice % 2 > 0) {
+      if (randomIndex % 2 > 0) {
         await addPhoto({ device, history, game: device.getGame(gameId) });
       }
     },
   },
   editNotes: {
     weight: 2,
-    pickGame: pickEditableGame,
+    selectGame: selectEditableGame,
     run: step => editGame(step, 'notes', { notes: createRandomId() }),
   },
   editScore: {
     weight: 2,
-    pickGame: pickEditableGame,
-    run: step => editGame(step, 'teamsAndScores', { homeScore: String(step.choice) }),
+    selectGame: selectEditableGame,
+    run: step => editGame(step, 'teamsAndScores', { homeScore: String(step.randomIndex) }),
   },
-  addPhoto: { weight: 4, pickGame: pickEditableGame, run: addPhoto },
+  addPhoto: { weight: 4, selectGame: selectEditableGame, run: addPhoto },
   markFavoritePhoto: {
     weight: 1,
-    pickGame: pickEditableGame,
-    async run({ device, game, choice }) {
-      const photo = pickItem(getGamePhotos(device.journal, game.id), choice);
+    selectGame: selectEditableGame,
+    async run({ device, game, randomIndex }) {
+      const photo = selectItem(getGamePhotos(device.journal, game.id), randomIndex);
       if (photo) {
         await device.actions.setPhotoFavorite(photo, !photo.isFavorite);
       }
@@ -96,7 +96,7 @@ export const OPERATIONS = {
   },
   removePhoto: {
     weight: 1,
-    pickGame: pickEditableGame,
+    selectGame: selectEditableGame,
     async run({ device, game, history }) {
       const [photo, ...photos] = getGamePhotos(device.journal, game.id);
       const draft = buildEditDraft(device.storage, game.id, { photos });
@@ -108,7 +108,7 @@ export const OPERATIONS = {
   },
   deleteGame: {
     weight: 4,
-    pickGame: pickDeletableGame,
+    selectGame: selectDeletableGame,
     async run({ device, game, history }) {
       await device.actions.deleteGame(game.id);
       history.deletedMarkers.push(game.seatLabel);
@@ -116,7 +116,7 @@ export const OPERATIONS = {
   },
   restoreGame: {
     weight: 4,
-    pickGame: pickRecoverableGame,
+    selectGame: selectRecoverableGame,
     async run({ device, game, history }) {
       await device.actions.restoreGame(game.id);
       history.restoredIds.add(game.id);
@@ -125,15 +125,15 @@ export const OPERATIONS = {
   },
   purgeGame: {
     weight: 3,
-    pickGame: (device, choice) =>
-      pickRecoverableGame(device, choice) ?? pickDeletableGame(device, choice),
+    selectGame: (device, randomIndex) =>
+      selectRecoverableGame(device, randomIndex) ?? selectDeletableGame(device, randomIndex),
     async run(step) {
-      const { device, game, history, friend } = step;
+      const { device, game, history, participant } = step;
       if (game.deletedAt === null) {
         await OPERATIONS.deleteGame.run(step);
       }
       await device.actions.purgeGame(game.id);
-      history.purges.push({ gameId: game.id, isByFriend: device === friend });
+      history.purges.push({ gameId: game.id, isByParticipant: device === participant });
     },
   },
   exportBackup: {
@@ -151,15 +151,23 @@ export const OPERATIONS = {
   replaceFromBackup: { weight: 1, run: step => restoreBackup(step, 'replace') },
   changeRole: {
     weight: 3,
-    async run({ choice, history, owner, friend, collectionId, setRole, removeParticipant }) {
-      const previousRole = history.friendRoles.at(-1);
-      const role = pickItem(
+    async run({
+      randomIndex,
+      history,
+      owner,
+      participant,
+      collectionId,
+      setRole,
+      removeParticipant,
+    }) {
+      const previousRole = history.participantRoles.at(-1);
+      const role = selectItem(
         ['editor', 'viewer', null].filter(value => value !== previousRole),
-        choice,
+        randomIndex,
       );
-      history.friendRoles.push(role);
+      history.participantRoles.push(role);
       if (previousRole === null) {
-        await owner.inviteUser(collectionId, friend, role);
+        await owner.inviteUser(collectionId, participant, role);
       } else {
         await (role === null ? removeParticipant() : setRole(role));
       }

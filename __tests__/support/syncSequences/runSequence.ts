@@ -19,7 +19,7 @@ import { OPERATIONS } from './operations';
 const CLOUD_OPTIONS = { usesMediaFunction: true };
 const CLOCK_STEP_MS = 100;
 
-/** Devices 0 and 1 are the owner's; device 2 is a friend's. `delayMs` varies how far sync gets. */
+/** Devices 0 and 1 are the owner's; device 2 is a participant's. `delayMs` varies how far sync gets. */
 export const sequenceArbitrary = fc.array(
   fc.record({
     name: fc.oneof(
@@ -29,7 +29,7 @@ export const sequenceArbitrary = fc.array(
       })),
     ),
     deviceIndex: fc.nat(2),
-    choice: fc.nat(11),
+    randomIndex: fc.nat(11),
     delayMs: fc.constantFrom(0, 0, 5, 20, 50),
   }),
   { minLength: 8, maxLength: 24, size: 'max' },
@@ -37,7 +37,7 @@ export const sequenceArbitrary = fc.array(
 
 /** Each user starts with a synced game and photo in the shared collection, and a backup. */
 const INITIAL_STEPS = ['logGame', 'waitUntilSynced', 'exportBackup'].flatMap(name =>
-  [0, 2].map(deviceIndex => ({ name, deviceIndex, choice: 1, delayMs: 0 })),
+  [0, 2].map(deviceIndex => ({ name, deviceIndex, randomIndex: 1, delayMs: 0 })),
 );
 
 function indexById(records) {
@@ -96,14 +96,14 @@ async function waitForConvergence(devices) {
   await Promise.allSettled([convergence]);
 }
 
-async function runStep(scenario, devices, { name, deviceIndex, choice, delayMs }) {
-  const { pickGame, run } = OPERATIONS[name];
+async function runStep(scenario, devices, { name, deviceIndex, randomIndex, delayMs }) {
+  const { selectGame, run } = OPERATIONS[name];
   const device = devices[deviceIndex];
   await Promise.all(devices.map(({ services }) => services.clock.advanceTime(CLOCK_STEP_MS)));
-  const game = pickGame?.(device, choice);
+  const game = selectGame?.(device, randomIndex);
   try {
-    if (game || !pickGame) {
-      await run({ ...scenario, device, game, choice });
+    if (game || !selectGame) {
+      await run({ ...scenario, device, game, randomIndex });
     }
   } catch (error) {
     // The app declines some operations, such as a backup that needs a download while offline.
@@ -126,11 +126,11 @@ async function readVisibleGames(device) {
 /** Runs `steps` on three new devices, lets them sync, and resolves to what was done and what remains. */
 export async function runSequence(steps) {
   try {
-    const { participant: friend, ...shared } = await startSharedCollection('editor', CLOUD_OPTIONS);
+    const { participant, ...shared } = await startSharedCollection('editor', CLOUD_OPTIONS);
     const devices = [
       shared.owner,
       await startDevice(shared.owner.accountName, CLOUD_OPTIONS),
-      friend,
+      participant,
     ];
     const history = {
       markers: [],
@@ -142,9 +142,9 @@ export async function runSequence(steps) {
       photos: [],
       edits: [],
       purges: [],
-      friendRoles: ['editor'],
+      participantRoles: ['editor'],
     };
-    const scenario = { ...shared, friend, history, backups: new Map() };
+    const scenario = { ...shared, participant, history, backups: new Map() };
     for (const step of [...INITIAL_STEPS, ...steps]) {
       await runStep(scenario, devices, step);
     }

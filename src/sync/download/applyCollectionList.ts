@@ -97,7 +97,7 @@ export async function applyCollectionList(
     );
   }
 
-  // These come first, so that no rescue chooses a collection that is now shared or deleted.
+  // These come first, so that no relocation chooses a collection that is now shared or deleted.
   await applyDocuments(documents.filter(document => !refusedDocuments.includes(document)));
   for (const document of refusedDocuments) {
     await replaceRefusedCollection(context, document.id);

@@ -36,7 +36,7 @@ function applyPhotoTombstone(
 
 /**
  * Removes a purged game, or a purged photo of `game`, and returns the photos whose files can go.
- * Anything with queued work is left to its upload, which can restore or rescue it.
+ * Anything with queued work is left to its upload, which can restore or relocate it.
  */
 export function applyTombstone(
   transaction: JournalTransaction,

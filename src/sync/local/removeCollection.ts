@@ -10,9 +10,9 @@ import type { JournalTransaction } from '@/storage/JournalTransaction';
 import { runLocalTransaction, runRemovalTransaction, type LocalContext } from '../SyncContext';
 import { hasUnsentImage } from '../upload/uploadQueue';
 import { removeUnusedEmbeddedRecords } from './embeddedRecords';
-import { prepareRescueTarget, type RescueCause } from './prepareRescueTarget';
+import { prepareRelocationTarget, type RelocationCause } from './prepareRelocationTarget';
 import { removeGame } from './removeGame';
-import { rescueGames, type UnsentGame } from './rescueGames';
+import { relocateGames, type UnsentGame } from './relocateGames';
 
 /** Bounds the disk space that copies take before their originals are removed. */
 const GAMES_PER_TRANSACTION = 50;
@@ -21,7 +21,10 @@ export function listCollectionGames(journal: Journal, collectionId: string): Gam
   return [...journal.games.values()].filter(game => game.collectionId === collectionId);
 }
 
-function getRescueCause(transaction: JournalTransaction, collectionId: string): RescueCause {
+function getRelocationCause(
+  transaction: JournalTransaction,
+  collectionId: string,
+): RelocationCause {
   const { journal } = transaction;
   const isRestored =
     getRole(journal, collectionId) === 'owner' ||
@@ -31,7 +34,7 @@ function getRescueCause(transaction: JournalTransaction, collectionId: string): 
   return isRestored ? 'restoreRefused' : 'accessEnded';
 }
 
-function listUnsentWork(transaction: JournalTransaction, game: Game): UnsentGame[] {
+function listUnsentGames(transaction: JournalTransaction, game: Game): UnsentGame[] {
   const photos = getGamePhotos(transaction.journal, game.id);
   if (isUnsent(transaction.findQueueEntry('game', game.id))) {
     return [{ game, photos }];
@@ -62,14 +65,14 @@ function removeEmptyCollection(transaction: JournalTransaction, collectionId: st
 }
 
 /**
- * Removes a collection that the user cannot access from this device, after rescuing its unsent work.
+ * Removes a collection that the user cannot access from this device, after relocating its unsent work.
  * The cursors go first and the collection last, so an interrupted removal is repeated or refilled.
  */
 export async function removeCollection(context: LocalContext, collectionId: string): Promise<void> {
   const { repository, photoFiles } = context.storage;
   const cause = await runLocalTransaction(context, transaction => {
     removeCursors(transaction, collectionId);
-    return getRescueCause(transaction, collectionId);
+    return getRelocationCause(transaction, collectionId);
   });
   while (repository.getJournal().collections.has(collectionId)) {
     await runRemovalTransaction(context, async transaction => {
@@ -78,8 +81,8 @@ export async function removeCollection(context: LocalContext, collectionId: stri
         removeEmptyCollection(transaction, collectionId);
       }
       const games = remainingGames.slice(0, GAMES_PER_TRANSACTION);
-      const unsentGames = games.flatMap(game => listUnsentWork(transaction, game));
-      await rescueGames(transaction, photoFiles, unsentGames, cause);
+      const unsentGames = games.flatMap(game => listUnsentGames(transaction, game));
+      await relocateGames(transaction, photoFiles, unsentGames, cause);
       return games.flatMap(game => removeGame(transaction, game));
     });
   }
@@ -99,7 +102,7 @@ export async function reassignCollection(
       foldCollection(
         transaction,
         source,
-        prepareRescueTarget(transaction, source, 'restoreRefused'),
+        prepareRelocationTarget(transaction, source, 'restoreRefused'),
       );
     }
   });

@@ -3,7 +3,7 @@ import type { Photo } from '@/domain/records';
 import { PHOTO_VARIANTS } from '@/storage/PhotoFileStore';
 
 import { RetryScheduler } from '../RetryScheduler';
-import { runLocalTransaction, type SyncContext } from '../SyncContext';
+import { assertNotStopped, runLocalTransaction, type SyncContext } from '../SyncContext';
 import { setUploadState } from './failedEntries';
 import { isTransientError, settleError } from './uploadChanges';
 import { beginUploads, findReadyRecord, type Upload } from './uploadQueue';
@@ -12,15 +12,16 @@ const MAX_ATTEMPT_COUNT = 5;
 const MAX_CONCURRENT_UPLOAD_COUNT = 3;
 
 /** Sends whichever files of the photo are on the device; there may be none after a restore. */
-async function putFiles({ connection, storage }: SyncContext, upload: Upload): Promise<void> {
-  const { photoFiles, photoLoader } = storage;
+async function putFiles(context: SyncContext, upload: Upload): Promise<void> {
+  const { photoFiles, photoLoader } = context.storage;
   const photo = upload.record as Photo;
-  const mediaStore = connection.createMediaStore(upload.parentId);
+  const mediaStore = context.connection.createMediaStore(upload.parentId);
   if (await photoFiles.hasFile(photo, 'full')) {
     await photoLoader.loadFile(photo, 'thumbnail');
   }
   for (const variant of PHOTO_VARIANTS) {
     if (await photoFiles.hasFile(photo, variant)) {
+      assertNotStopped(context);
       await mediaStore.put(getMediaId(photo.id, variant), photoFiles.getPath(photo, variant));
     }
   }

@@ -1,4 +1,5 @@
 import { isTombstone } from '@/domain/cloud/documents';
+import type { Journal } from '@/domain/journal';
 import { getGamePhotos } from '@/domain/photos';
 import type { Game, Photo } from '@/domain/records';
 import { getSyncQueueEntryId } from '@/domain/syncRecords';
@@ -6,9 +7,10 @@ import type { JournalTransaction } from '@/storage/JournalTransaction';
 
 import { applyDocument } from '../local/applyDocument';
 import { removeGame } from '../local/removeGame';
-import { rescueGames } from '../local/rescueGames';
+import { relocateGames } from '../local/relocateGames';
 import { restorePurgedPhoto } from '../local/restorePurgedPhoto';
 import { runLocalTransaction, runRemovalTransaction, type SyncContext } from '../SyncContext';
+import { removeUploadedImage } from './removeUploadedImage';
 import { isMissingOnServer, readServerDocument, type AcceptedUpload } from './sendUploads';
 import { createUpload, findSentEntry, hasUnsentImage, type Upload } from './uploadQueue';
 
@@ -32,18 +34,20 @@ function restoreGamePhotos(transaction: JournalTransaction, { entry }: Upload): 
   }
 }
 
-/** Resolves to the ids of the games' queued photos that were purged with them. */
-async function readPurgedPhotoIds(
-  { connection, storage }: SyncContext,
-  gameUploads: Upload[],
-): Promise<Set<string>> {
-  const journal = storage.repository.getJournal();
-  const uploads = gameUploads.flatMap(({ record: game, parentId }) =>
+function listPhotoUploads(journal: Journal, gameUploads: Upload[]): Upload[] {
+  return gameUploads.flatMap(({ record: game, parentId }) =>
     getGamePhotos(journal, game.id).flatMap(record => {
       const entry = journal.syncQueue.get(getSyncQueueEntryId('photo', record.id));
       return entry ? createUpload(journal, { entry, record, parentId }) : [];
     }),
   );
+}
+
+/** Resolves to the ids of the photos in `uploads` that were purged with their game. */
+async function readPurgedPhotoIds(
+  { connection }: SyncContext,
+  uploads: Upload[],
+): Promise<Set<string>> {
   if (uploads.length === 0) {
     return new Set();
   }
@@ -57,7 +61,8 @@ async function readPurgedPhotoIds(
 }
 
 async function removePurgedGames(context: SyncContext, uploads: Upload[]): Promise<void> {
-  const purgedPhotoIds = await readPurgedPhotoIds(context, uploads);
+  const photoUploads = listPhotoUploads(context.storage.repository.getJournal(), uploads);
+  const purgedPhotoIds = await readPurgedPhotoIds(context, photoUploads);
   await runRemovalTransaction(context, async transaction => {
     const games = uploads
       .filter(upload => findSentEntry(transaction, upload))
@@ -68,9 +73,10 @@ async function removePurgedGames(context: SyncContext, uploads: Upload[]): Promi
       );
       return photos.length > 0 ? { game, photos } : [];
     });
-    await rescueGames(transaction, context.storage.photoFiles, unsentGames, 'gameDeleted');
+    await relocateGames(transaction, context.storage.photoFiles, unsentGames, 'gameDeleted');
     return games.flatMap(game => removeGame(transaction, game));
   });
+  await Promise.all(photoUploads.map(upload => removeUploadedImage(context, upload)));
 }
 
 function removePurgedPhotos(context: SyncContext, uploads: Upload[]): Promise<void> {

@@ -9,7 +9,7 @@ import { reassignCollection } from '../local/removeCollection';
 import { runLocalTransaction, type SyncContext } from '../SyncContext';
 import { markFailed, setUploadState } from './failedEntries';
 import { findSentEntry, type Upload } from './uploadQueue';
-import { withdrawUpload } from './withdrawUpload';
+import { revertUpload } from './revertUpload';
 
 const REFUSED_MESSAGE = 'The server didn’t accept this. It is still safe on this phone.';
 
@@ -66,7 +66,7 @@ export async function settleRefusal(context: SyncContext, upload: Upload): Promi
       });
     }
     if (collection.deletedAt !== null || collection.ownerUserId !== context.userId) {
-      return withdrawUpload(context, upload, 'accessEnded');
+      return revertUpload(context, upload, 'accessEnded');
     }
   }
   await runLocalTransaction(context, transaction =>

@@ -7,7 +7,7 @@ import { sendUploads, type UploadResult } from './sendUploads';
 import { settleAccepted } from './settleAccepted';
 import { settleRefusal } from './settleRefusal';
 import type { Upload } from './uploadQueue';
-import { withdrawUpload } from './withdrawUpload';
+import { revertUpload } from './revertUpload';
 
 export function isTransientError(error: unknown): boolean {
   return error instanceof ConnectionError || isRefusal(error, 'signedOut');
@@ -31,7 +31,7 @@ async function settleResults(context: SyncContext, results: UploadResult[]): Pro
     if (status === 'refused') {
       await settleRefusal(context, upload);
     } else if (status === 'orphaned') {
-      await withdrawUpload(context, upload, 'gameDeleted');
+      await revertUpload(context, upload, 'gameDeleted');
     }
   }
 }

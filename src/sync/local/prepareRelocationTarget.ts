@@ -8,11 +8,11 @@ import type { Collection } from '@/domain/records';
 import { ensureDefaultCollection } from '@/storage/ensureDefaultCollection';
 import type { JournalTransaction } from '@/storage/JournalTransaction';
 
-const RESCUE_COLLECTION_NAME = 'Kept games';
+const FALLBACK_COLLECTION_NAME = 'Kept games';
 
-export type RescueCause = 'accessEnded' | 'gameDeleted' | 'restoreRefused';
+export type RelocationCause = 'accessEnded' | 'gameDeleted' | 'restoreRefused';
 
-function formatNotice(cause: RescueCause, source: Collection, target: Collection): string {
+function formatNotice(cause: RelocationCause, source: Collection, target: Collection): string {
   switch (cause) {
     case 'accessEnded':
       return `You can no longer add to “${source.name}”. The games and photos you hadn’t synced are now in “${target.name}”.`;
@@ -23,18 +23,18 @@ function formatNotice(cause: RescueCause, source: Collection, target: Collection
   }
 }
 
-/** Returns the default collection or, if that is shared, a private one for rescued games. */
+/** Returns the default collection or, if that is shared, a private one for relocated games. */
 function ensurePrivateCollection(transaction: JournalTransaction): Collection {
   const defaultCollection = ensureDefaultCollection(transaction);
   const { ownerUserId } = defaultCollection;
   const existingCollection = [
     defaultCollection,
-    ...listCollections(transaction.journal).filter(({ name }) => name === RESCUE_COLLECTION_NAME),
+    ...listCollections(transaction.journal).filter(({ name }) => name === FALLBACK_COLLECTION_NAME),
   ].find(collection => collection.ownerUserId === ownerUserId && !collection.isShared);
   if (existingCollection) {
     return existingCollection;
   }
-  const fields = { name: RESCUE_COLLECTION_NAME, ownerUserId, isDefault: false };
+  const fields = { name: FALLBACK_COLLECTION_NAME, ownerUserId, isDefault: false };
   const collection = createCollectionRecord(fields, transaction.time);
   transaction.insertRecord('collection', collection);
   return collection;
@@ -61,10 +61,10 @@ function ensureReplacementCollection(
 }
 
 /** Returns the collection that takes the unsent work of `source`, and stores a notice that names it. */
-export function prepareRescueTarget(
+export function prepareRelocationTarget(
   transaction: JournalTransaction,
   source: Collection,
-  cause: RescueCause,
+  cause: RelocationCause,
 ): Collection {
   const target =
     cause === 'restoreRefused'

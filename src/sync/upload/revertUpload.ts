@@ -5,20 +5,19 @@ import {
   type PhotoDocument,
   type RecordDocument,
 } from '@/domain/cloud/documents';
-import { getMediaId } from '@/domain/cloud/media';
 import { resolveUpload } from '@/domain/cloud/resolveUpload';
 import { getRecord, type Journal } from '@/domain/journal';
 import { getGamePhotos, toLocalPhoto } from '@/domain/photos';
 import type { Game, Photo } from '@/domain/records';
 import { downloadGameImages } from '@/storage/copyGame';
 import type { JournalTransaction } from '@/storage/JournalTransaction';
-import { PHOTO_VARIANTS } from '@/storage/PhotoFileStore';
 
 import { applyEmbeddedCatalog } from '../local/embeddedRecords';
-import type { RescueCause } from '../local/prepareRescueTarget';
+import type { RelocationCause } from '../local/prepareRelocationTarget';
 import { removeGame } from '../local/removeGame';
-import { rescueGames, type UnsentGame } from '../local/rescueGames';
+import { relocateGames, type UnsentGame } from '../local/relocateGames';
 import { runRemovalTransaction, type SyncContext } from '../SyncContext';
+import { removeUploadedImage } from './removeUploadedImage';
 import { isMissingOnServer, readServerDocument } from './sendUploads';
 import { settleAccepted } from './settleAccepted';
 import { findQueuedRecord, findSentEntry, type Upload } from './uploadQueue';
@@ -33,7 +32,7 @@ const REVERTED_ENTRY_FIELDS = {
   isPurgeRequested: false,
 };
 
-function listUnsentWork(journal: Journal, { entry }: Upload): UnsentGame[] {
+function listUnsentGames(journal: Journal, { entry }: Upload): UnsentGame[] {
   const game = getRecord(journal.games, entry.gameId ?? entry.recordId);
   const photos = getGamePhotos(journal, game.id);
   if (entry.kind === 'game') {
@@ -69,29 +68,14 @@ function revertRecord(
   }
 }
 
-/** Frees the image of a photo whose record never followed it. The user may no longer be allowed to. */
-async function removeUploadedImage(
-  { connection, storage }: SyncContext,
-  upload: Upload,
-): Promise<void> {
-  const { entry, record, parentId } = upload;
-  const isRemoved = !findQueuedRecord(storage.repository.getJournal(), entry);
-  if (isRemoved && 'uploadState' in record && record.uploadState === 'uploaded') {
-    const mediaStore = connection.createMediaStore(parentId);
-    await Promise.allSettled(
-      PHOTO_VARIANTS.map(variant => mediaStore.remove(getMediaId(record.id, variant))),
-    );
-  }
-}
-
 /**
  * Replaces a game or photo that cannot be uploaded with the server's version. A record that the
- * server lacks is rescued first; an edit that is undone stays listed as failed.
+ * server lacks is relocated first; an edit that is undone stays listed as failed.
  */
-export async function withdrawUpload(
+export async function revertUpload(
   context: SyncContext,
   upload: Upload,
-  cause: RescueCause,
+  cause: RelocationCause,
 ): Promise<void> {
   const { connection, storage } = context;
   const { kind, recordId, restoredAt } = upload.entry;
@@ -113,8 +97,8 @@ export async function withdrawUpload(
       return [];
     }
     if (isMissing) {
-      const unsentGames = listUnsentWork(transaction.journal, upload);
-      await rescueGames(transaction, storage.photoFiles, unsentGames, cause);
+      const unsentGames = listUnsentGames(transaction.journal, upload);
+      await relocateGames(transaction, storage.photoFiles, unsentGames, cause);
     }
     if (serverDocument === null || isTombstone(serverDocument)) {
       return removeUploadedRecord(transaction, upload);

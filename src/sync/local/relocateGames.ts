@@ -5,7 +5,7 @@ import { copyGame } from '@/storage/copyGame';
 import type { JournalTransaction } from '@/storage/JournalTransaction';
 import type { PhotoFileStore } from '@/storage/PhotoFileStore';
 
-import { prepareRescueTarget, type RescueCause } from './prepareRescueTarget';
+import { prepareRelocationTarget, type RelocationCause } from './prepareRelocationTarget';
 
 /** A game that the server lacks, or one of which it lacks `photos`. */
 export interface UnsentGame {
@@ -13,9 +13,9 @@ export interface UnsentGame {
   photos: readonly Photo[];
 }
 
-/** A repeated rescue finds its earlier copy, unless the user has deleted that since. */
+/** A repeated relocation finds its earlier copy, unless the user has deleted that since. */
 function deriveCopyId(transaction: JournalTransaction, game: Game, target: Collection): string {
-  const copyId = deriveId('rescue', String(target.ownerUserId), target.id, game.id);
+  const copyId = deriveId('relocation', String(target.ownerUserId), target.id, game.id);
   const copyDeletedAt = transaction.findRecord('game', copyId)?.deletedAt;
   return copyDeletedAt && copyDeletedAt !== game.deletedAt
     ? deriveCopyId(transaction, { ...game, id: copyId }, target)
@@ -26,11 +26,11 @@ function deriveCopyId(transaction: JournalTransaction, game: Game, target: Colle
  * Copies work that can no longer be uploaded to its collection into a private one, and tells the
  * user. Call it once per transaction, with games of one collection, before removing the originals.
  */
-export async function rescueGames(
+export async function relocateGames(
   transaction: JournalTransaction,
   photoFiles: PhotoFileStore,
   unsentGames: UnsentGame[],
-  cause: RescueCause,
+  cause: RelocationCause,
 ): Promise<void> {
   const keptGames = unsentGames.filter(
     ({ game }) => !transaction.findQueueEntry('game', game.id)?.isPurgeRequested,
@@ -39,7 +39,7 @@ export async function rescueGames(
     return;
   }
   const source = getRecord(transaction.journal.collections, keptGames[0].game.collectionId);
-  const target = prepareRescueTarget(transaction, source, cause);
+  const target = prepareRelocationTarget(transaction, source, cause);
   for (const { game, photos } of keptGames) {
     const copyId = deriveCopyId(transaction, game, target);
     const isNewCopy = !transaction.findRecord('game', copyId);
