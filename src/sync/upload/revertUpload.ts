@@ -20,7 +20,7 @@ import { runRemovalTransaction, type SyncContext } from '../SyncContext';
 import { removeUploadedImage } from './removeUploadedImage';
 import { isMissingOnServer, readServerDocument } from './sendUploads';
 import { settleAccepted } from './settleAccepted';
-import { findQueuedRecord, findSentEntry, type Upload } from './uploadQueue';
+import { findSentEntry, type Upload } from './uploadQueue';
 
 export const REVERTED_MESSAGE = 'You can’t make this change in this collection, so it was undone.';
 
