@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { copyFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
+import { copyFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
 import type { DocumentPicker, PickedDocument } from '@/platform/DocumentPicker';
@@ -33,7 +34,7 @@ export class FakeDocumentPicker implements DocumentPicker {
     }
     const fileName = basename(sourcePath);
     const path = join(this.fileSystem.cacheDirectory, `${randomUUID()}-${fileName}`);
-    copyFileSync(sourcePath, path);
+    await copyFile(sourcePath, path);
     return { path, fileName };
   }
 
@@ -43,7 +44,7 @@ export class FakeDocumentPicker implements DocumentPicker {
     }
     const fileName = basename(sourcePath);
     const path = join(createTemporaryDirectory(), fileName);
-    copyFileSync(sourcePath, path);
+    await copyFile(sourcePath, path);
     this.savedDocuments.push({ path, fileName, mimeType });
     return true;
   }

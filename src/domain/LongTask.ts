@@ -1,5 +1,5 @@
 /** Leaves room for one slow item or a garbage collection within a gap of 50 ms between yields. */
-const TIME_SLICE_MS = 16;
+const TIME_SLICE_MS = 10;
 
 interface LongTaskOptions {
   signal?: AbortSignal;
