@@ -179,6 +179,24 @@ describe.each([
   });
 });
 
+it('gives a removed editor’s restored game no placeholder for an image that they never had', async () => {
+  const ownGameId = await editor.logGame({ collectionId, photoCount: 1 });
+  const ownImages = await editor.readImages(ownGameId);
+  await editor.waitUntilSynced();
+  await owner.reconnect();
+  await owner.addPhoto(ownGameId);
+  await owner.waitUntilSynced();
+  await editor.reconnect();
+  editor.setOnline(false);
+  await editor.actions.deleteGame(ownGameId);
+  await editor.actions.restoreGame(ownGameId);
+  await removeParticipant();
+
+  await editor.reconnect();
+
+  expect(await editor.readImages(editor.journal.activeGames[0].id)).toEqual(ownImages);
+});
+
 it('relocates nothing into a default collection that is shared', async () => {
   const ownGameId = await editor.logGame({ notes: 'Own' });
   await editor.shareCollection(editor.getGame(ownGameId).collectionId, owner, 'viewer');

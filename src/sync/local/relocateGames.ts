@@ -1,6 +1,7 @@
 import { deriveId } from '@/domain/ids';
 import { getRecord } from '@/domain/journal';
 import type { Collection, Game, Photo } from '@/domain/records';
+import { isCreatedByUser } from '@/domain/roles';
 import { copyGame } from '@/storage/copyGame';
 import type { JournalTransaction } from '@/storage/JournalTransaction';
 import type { PhotoFileStore } from '@/storage/PhotoFileStore';
@@ -22,6 +23,21 @@ function deriveCopyId(transaction: JournalTransaction, game: Game, target: Colle
     : copyId;
 }
 
+/** Omits a photo whose copy could only be a placeholder, unless it is the user's own and queued. */
+async function listCopyablePhotos(
+  transaction: JournalTransaction,
+  photoFiles: PhotoFileStore,
+  photos: readonly Photo[],
+): Promise<Photo[]> {
+  const hasImages = await Promise.all(photos.map(photo => photoFiles.hasFile(photo, 'full')));
+  return photos.filter(
+    (photo, index) =>
+      hasImages[index] ||
+      (isCreatedByUser(transaction.profile, photo) &&
+        transaction.findQueueEntry('photo', photo.id)),
+  );
+}
+
 /**
  * Copies work that can no longer be uploaded to its collection into a private one, and tells the
  * user. Call it once per transaction, with games of one collection, before removing the originals.
@@ -40,7 +56,8 @@ export async function relocateGames(
   }
   const source = getRecord(transaction.journal.collections, keptGames[0].game.collectionId);
   const target = prepareRelocationTarget(transaction, source, cause);
-  for (const { game, photos } of keptGames) {
+  for (const { game, photos: sourcePhotos } of keptGames) {
+    const photos = await listCopyablePhotos(transaction, photoFiles, sourcePhotos);
     const copyId = deriveCopyId(transaction, game, target);
     const isNewCopy = !transaction.findRecord('game', copyId);
     const restoredAt = transaction.findQueueEntry('game', game.id)?.restoredAt;
