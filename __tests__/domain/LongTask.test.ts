@@ -29,7 +29,7 @@ it('lets timers run once consecutive subtasks have used a time slice', async () 
   for (const item of ['first', 'second', 'third']) {
     await task.createSubtask(0, 1).processItems([item], () => {
       events.push(item);
-      time += 10;
+      time += 6;
     });
   }
   expect(events).toEqual(['first', 'second', 'timer', 'third']);
