@@ -13,6 +13,7 @@ import { readEmulatorAddress } from '../../../dev/emulators/environment';
 import { FakeMediaStore } from '../../../dev/FakeMediaStore';
 import { createTemporaryDirectory } from '../../../dev/fakes/temporaryDirectories';
 import { createTestIdentityProvider } from '../../../dev/testIdentities';
+import { recoverMissedWrites } from './recoverMissedWrites';
 
 const mediaDirectory = createTemporaryDirectory();
 const clients = [];
@@ -60,6 +61,7 @@ export function createTestCloud(
   );
   const { resetConnection } = connection.records;
   connection.records.resetConnection = () => flushListenerRemovals(client).then(resetConnection);
+  recoverMissedWrites(connection.records);
   const mediaBehavior = { outcome: 'succeed', delayMs: 0 };
   if (!usesMediaFunction) {
     connection.createMediaStore = collectionId =>
