@@ -6,6 +6,7 @@ import { DOCUMENT_FORMAT_VERSION } from '@/domain/cloud/documents';
 import { getUserSubpath } from '@/domain/cloud/paths';
 
 import { adminFirestore } from '../support/emulators/adminFirestore';
+import { recoverMissedMessages } from '../support/emulators/recoverMissedWrites';
 import { startDevice, waitUntil } from '../support/emulators/TestDevice';
 
 const CONTENT = { collectionId: 'family', gameId: 'derby', title: 'Family', body: 'New photos' };
@@ -16,7 +17,9 @@ function createService() {
 }
 
 function startService() {
-  unsubscribe = createService().onMessage(message => messages.push(message));
+  const service = createService();
+  recoverMissedMessages(service, device.services.cloud.client);
+  unsubscribe = service.onMessage(message => messages.push(message));
 }
 
 function sendMessage(id, { time = Date.now(), ...overrides } = {}) {

@@ -13,7 +13,7 @@ import { readEmulatorAddress } from '../../../dev/emulators/environment';
 import { FakeMediaStore } from '../../../dev/FakeMediaStore';
 import { createTemporaryDirectory } from '../../../dev/fakes/temporaryDirectories';
 import { createTestIdentityProvider } from '../../../dev/testIdentities';
-import { recoverMissedWrites } from './recoverMissedWrites';
+import { recoverMissedMessages, recoverMissedWrites } from './recoverMissedWrites';
 
 const mediaDirectory = createTemporaryDirectory();
 const clients = [];
@@ -62,6 +62,7 @@ export function createTestCloud(
   const { resetConnection } = connection.records;
   connection.records.resetConnection = () => flushListenerRemovals(client).then(resetConnection);
   recoverMissedWrites(connection.records);
+  recoverMissedMessages(connection.push, client);
   const mediaBehavior = { outcome: 'succeed', delayMs: 0 };
   if (!usesMediaFunction) {
     connection.createMediaStore = collectionId =>

@@ -1,4 +1,4 @@
-import { COLLECTIONS_PATH, getCollectionSubpath } from '@/domain/cloud/paths';
+import { COLLECTIONS_PATH, getCollectionSubpath, getUserSubpath } from '@/domain/cloud/paths';
 
 import { readEmulatorAddress } from '../../../dev/emulators/environment';
 import { EMULATOR_PROJECT_ID } from '../../../dev/emulators/settings';
@@ -46,4 +46,20 @@ export function recoverMissedWrites(records) {
   records.subscribeToParticipants = addRefresh(records.subscribeToParticipants, collectionId =>
     getCollectionSubpath(collectionId, 'participant'),
   );
+}
+
+/** The same for `push`, whose listener does not report its start and is therefore refreshed repeatedly. */
+export function recoverMissedMessages(push, { auth }) {
+  const onMessage = push.onMessage.bind(push);
+  push.onMessage = listener => {
+    const unsubscribe = onMessage(listener);
+    const timerId = setInterval(
+      () => auth.currentUser && refreshQueries(getUserSubpath(auth.currentUser.uid, 'pushMessage')),
+      REFRESH_DELAY_MS,
+    );
+    return () => {
+      clearInterval(timerId);
+      unsubscribe();
+    };
+  };
 }
