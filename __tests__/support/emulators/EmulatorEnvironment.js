@@ -9,8 +9,8 @@ module.exports = class EmulatorEnvironment extends TestEnvironment {
     super(config, context);
     // With the emulator's origin, a request needs no CORS preflight.
     const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}`;
-    const { window } = new JSDOM('', { url, virtualConsole: new VirtualConsole() });
-    this.global.XMLHttpRequest = window.XMLHttpRequest;
+    this.window = new JSDOM('', { url, virtualConsole: new VirtualConsole() }).window;
+    this.global.XMLHttpRequest = this.window.XMLHttpRequest;
     // Expo would replace Node's `fetch` with one whose native module is a mock.
     this.global.process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
     // Each stream that Firestore closes leaves a timer of 45 s, which would delay Jest's exit.
@@ -20,6 +20,8 @@ module.exports = class EmulatorEnvironment extends TestEnvironment {
 
   teardown() {
     clearInterval(this.keepAliveTimer);
+    // Aborts the requests that are still open.
+    this.window.close();
     return super.teardown();
   }
 };
