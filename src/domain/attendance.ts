@@ -21,7 +21,10 @@ export function filterAttendedGames(
   today: IsoDate,
 ): Game[] {
   const startIndex = sortedGames.findIndex(game => isGameAttended(journal, game, today));
-  return startIndex === -1
-    ? []
-    : sortedGames.slice(startIndex).filter(game => isMarkedAttended(journal, game));
+  const pastGames = startIndex === -1 ? [] : sortedGames.slice(startIndex);
+  const { attendance, profile } = journal;
+  // Most journals have no answers, and looking up each game's id doubles the cost.
+  return attendance.size === 0
+    ? pastGames.filter(game => isCreatedByUser(profile, game))
+    : pastGames.filter(game => isMarkedAttended(journal, game));
 }

@@ -175,9 +175,9 @@ describe.each(CATALOG_KINDS)('the %s ranking', kind => {
   );
 
   it('starts as the full list does', () => {
-    const { groups, topEntries } = calculateStats(journal, {}, today).rankings[kind];
+    const { counts, topEntries } = calculateStats(journal, {}, today).rankings[kind];
 
-    expect(topEntries).toEqual(rankRecords(getCatalogRecords(journal, kind), groups).slice(0, 5));
+    expect(topEntries).toEqual(rankRecords(getCatalogRecords(journal, kind), counts).slice(0, 5));
   });
 });
 

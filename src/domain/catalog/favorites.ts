@@ -1,5 +1,6 @@
 import type { CatalogRecord } from '../records';
-import { sortByName } from './catalogNames';
+import { compareStrings } from '../text';
+import { getSearchText } from './catalogNames';
 
 /** Venues have no order of their own. */
 export function getSortOrder(record: CatalogRecord): number {
@@ -9,7 +10,11 @@ export function getSortOrder(record: CatalogRecord): number {
 /** Returns the starred, unhidden records in the user's order, then by name. */
 export function listFavorites<R extends CatalogRecord>(records: ReadonlyMap<string, R>): R[] {
   const favorites = [...records.values()].filter(record => record.isFavorite && !record.isHidden);
-  return sortByName(favorites).sort((left, right) => getSortOrder(left) - getSortOrder(right));
+  return favorites.sort(
+    (left, right) =>
+      getSortOrder(left) - getSortOrder(right) ||
+      compareStrings(getSearchText(left), getSearchText(right)),
+  );
 }
 
 /** Returns the `sortOrder` that puts a new favourite after the existing ones. */

@@ -6,9 +6,9 @@ import { getRecord, type Catalog, type Journal } from '../journal';
 import type { Game, IsoDate, Photo, Team, Venue } from '../records';
 import { compareGamesNewestFirst } from '../sortGames';
 import type { StatsScope } from './calculateStats';
-import { groupGames } from './groupGames';
 import { listTopRecords } from './rankRecords';
 import { selectReviewPhotos } from './selectReviewPhotos';
+import { tallyGames } from './tallyGames';
 
 const MAX_TEAM_COUNT = 3;
 
@@ -83,12 +83,12 @@ export function buildSeasonReview(
     return null;
   }
 
-  const gamesByTeamId = groupGames(games).team;
-  const favoriteTeams = listFavorites(journal.teams).filter(team => gamesByTeamId.has(team.id));
+  const teamCounts = tallyGames(games).counts.team;
+  const favoriteTeams = listFavorites(journal.teams).filter(team => teamCounts.has(team.id));
   const featuredTeams =
     favoriteTeams.length > 0
       ? favoriteTeams.slice(0, MAX_TEAM_COUNT)
-      : listTopRecords(journal.teams, gamesByTeamId, 1).map(entry => entry.record);
+      : listTopRecords(journal.teams, teamCounts, 1).map(entry => entry.record);
 
   return {
     season: scope.season,
@@ -96,7 +96,7 @@ export function buildSeasonReview(
     latestGame: games[0],
     teamRecords: featuredTeams.map(team => ({
       team,
-      record: calculateTeamRecord(getRecord(gamesByTeamId, team.id), team.id),
+      record: calculateTeamRecord(games, team.id),
     })),
     newVenues: listNewVenues(journal, games),
     biggestWin: findBiggestWin(games, favoriteTeams),

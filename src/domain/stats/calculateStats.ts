@@ -5,9 +5,9 @@ import { getRecord, type Catalog, type Journal } from '../journal';
 import type { CatalogKind, CatalogRecord, Game, IsoDate } from '../records';
 import { getGameSeason } from '../seasons';
 import { countGamesPerMonth, type MonthlySeries } from './countGamesPerMonth';
-import { groupGames, type GameGroups } from './groupGames';
 import { listTopRecords, type RankingEntry } from './rankRecords';
-import { calculateTeamStats, type TeamStats } from './teamStats';
+import { tallyGames, type GameCounts } from './tallyGames';
+import type { TeamStats } from './teamStats';
 
 const TOP_ENTRY_COUNT = 5;
 const RECENT_SEASON_COUNT = 3;
@@ -16,11 +16,13 @@ const RECENT_SEASON_COUNT = 3;
 export type StatsScope = Pick<GameFilter, 'collectionId' | 'season'>;
 
 export interface Ranking {
-  groups: GameGroups;
+  counts: GameCounts;
   topEntries: RankingEntry[];
 }
 
 export interface Stats {
+  /** The counted games, newest first. */
+  games: readonly Game[];
   gameCount: number;
   venueCount: number;
   countryCount: number;
@@ -34,8 +36,8 @@ export interface Stats {
   lifetimePace: { gamesPerYear: number | null } | null;
 }
 
-function createRanking(records: ReadonlyMap<string, CatalogRecord>, groups: GameGroups): Ranking {
-  return { groups, topEntries: listTopRecords(records, groups, TOP_ENTRY_COUNT) };
+function createRanking(records: ReadonlyMap<string, CatalogRecord>, counts: GameCounts): Ranking {
+  return { counts, topEntries: listTopRecords(records, counts, TOP_ENTRY_COUNT) };
 }
 
 function countCountries(venues: Journal['venues'], venueIds: readonly string[]): number {
@@ -66,19 +68,21 @@ export function calculateStats(
   const { birthday } = journal.profile;
   const attendedGames = filterGames(journal, { isAttendedOnly: true }, today);
   const games = filterGames({ ...journal, activeGames: attendedGames }, scope, today);
-  const groups = groupGames(games);
+  const { counts, teamStats } = tallyGames(games, listFavorites(teams));
 
   return {
+    games,
     gameCount: games.length,
-    venueCount: groups.venue.size,
-    countryCount: countCountries(venues, [...groups.venue.keys()]),
-    favoriteTeamStats: listFavorites(teams)
-      .map(team => calculateTeamStats(groups.team, team))
-      .sort((left, right) => Number(left.gameCount === 0) - Number(right.gameCount === 0)),
+    venueCount: counts.venue.size,
+    countryCount: countCountries(venues, [...counts.venue.keys()]),
+    favoriteTeamStats: [
+      ...teamStats.filter(stats => stats.gameCount > 0),
+      ...teamStats.filter(stats => stats.gameCount === 0),
+    ],
     rankings: {
-      team: createRanking(teams, groups.team),
-      league: createRanking(leagues, groups.league),
-      venue: createRanking(venues, groups.venue),
+      team: createRanking(teams, counts.team),
+      league: createRanking(leagues, counts.league),
+      venue: createRanking(venues, counts.venue),
     },
     monthlySeries: countGamesPerMonth(games),
     recentSeasons: listRecentSeasons(leagues, games),

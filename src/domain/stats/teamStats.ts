@@ -1,7 +1,6 @@
 import { addResult, createTeamRecord, type TeamRecord } from '../calculateTeamRecord';
-import type { Team } from '../records';
+import type { Game, Team } from '../records';
 import { getSideResult, type GameResult } from '../results';
-import type { GameGroups } from './groupGames';
 
 const RECENT_RESULT_COUNT = 5;
 
@@ -16,6 +15,13 @@ export interface TeamStats {
   longestWinStreak: number;
 }
 
+/** The running totals from which `TeamStats` is made. */
+export interface TeamTally extends Omit<TeamStats, 'gameCount' | 'record' | 'recentResults'> {
+  /** Newest first. */
+  latestResults: GameResult[];
+  winStreak: number;
+}
+
 function addRecords(left: TeamRecord, right: TeamRecord): TeamRecord {
   return {
     winCount: left.winCount + right.winCount,
@@ -25,38 +31,37 @@ function addRecords(left: TeamRecord, right: TeamRecord): TeamRecord {
   };
 }
 
-/** Each list of `gamesByTeamId` is ordered newest first. */
-export function calculateTeamStats(gamesByTeamId: GameGroups, team: Team): TeamStats {
-  const teamId = team.id;
-  const games = gamesByTeamId.get(teamId) ?? [];
-  const homeRecord = createTeamRecord();
-  const awayRecord = createTeamRecord();
-  const recentResults: GameResult[] = [];
-  let winStreak = 0;
-  let longestWinStreak = 0;
-  for (const game of games) {
-    const isHomeSide = game.homeTeamId === teamId;
-    const result = getSideResult(game, isHomeSide);
-    addResult(isHomeSide ? homeRecord : awayRecord, result);
-    if (result === null) {
-      continue;
-    }
-    winStreak = result === 'win' ? winStreak + 1 : 0;
-    if (winStreak > longestWinStreak) {
-      longestWinStreak = winStreak;
-    }
-    if (recentResults.length < RECENT_RESULT_COUNT) {
-      recentResults.unshift(result);
-    }
-  }
-
+export function createTeamTally(team: Team): TeamTally {
   return {
     team,
-    gameCount: games.length,
-    record: addRecords(homeRecord, awayRecord),
-    homeRecord,
-    awayRecord,
-    recentResults,
-    longestWinStreak,
+    homeRecord: createTeamRecord(),
+    awayRecord: createTeamRecord(),
+    latestResults: [],
+    winStreak: 0,
+    longestWinStreak: 0,
   };
+}
+
+/** Mutates `tally`. Games must be added newest first. */
+export function addTeamGame(tally: TeamTally, game: Game, isHomeSide: boolean): void {
+  const result = getSideResult(game, isHomeSide);
+  addResult(isHomeSide ? tally.homeRecord : tally.awayRecord, result);
+  if (result === null) {
+    return;
+  }
+  if (result !== 'win') {
+    tally.winStreak = 0;
+  } else if (++tally.winStreak > tally.longestWinStreak) {
+    tally.longestWinStreak = tally.winStreak;
+  }
+  if (tally.latestResults.length < RECENT_RESULT_COUNT) {
+    tally.latestResults.push(result);
+  }
+}
+
+export function toTeamStats(tally: TeamTally, gameCount: number): TeamStats {
+  const { team, homeRecord, awayRecord, longestWinStreak } = tally;
+  const recentResults = tally.latestResults.toReversed();
+  const record = addRecords(homeRecord, awayRecord);
+  return { team, gameCount, record, homeRecord, awayRecord, recentResults, longestWinStreak };
 }

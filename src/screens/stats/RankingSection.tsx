@@ -22,14 +22,14 @@ export function RankingSection({
   onOpenHistory,
 }: RankingSectionProps): ReactElement | null {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { groups, topEntries } = ranking;
+  const { counts, topEntries } = ranking;
 
   if (topEntries.length === 0) {
     return null;
   }
 
   const showAllAction = {
-    label: `All ${formatCount(groups.size, kind)}`,
+    label: `All ${formatCount(counts.size, kind)}`,
     onPress: () => setIsSheetOpen(true),
   };
 
@@ -40,7 +40,7 @@ export function RankingSection({
   return (
     <Section
       title={`Top ${kind}s`}
-      action={groups.size > topEntries.length ? showAllAction : undefined}>
+      action={counts.size > topEntries.length ? showAllAction : undefined}>
       <ListGroup>
         {topEntries.map(entry => (
           <RankingRow
@@ -55,7 +55,7 @@ export function RankingSection({
         <RankingSheet
           title={showAllAction.label}
           kind={kind}
-          groups={groups}
+          counts={counts}
           onSelect={openRecordHistory}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -5,34 +5,34 @@ import { TeamAvatar } from '@/components/TeamAvatar';
 import { toCatalogOption } from '@/components/toCatalogOption';
 import { getCatalogRecords } from '@/domain/catalogRecords';
 import type { CatalogKind } from '@/domain/records';
-import type { GameGroups } from '@/domain/stats/groupGames';
+import type { GameCounts } from '@/domain/stats/tallyGames';
 import { rankRecords } from '@/domain/stats/rankRecords';
 import { useJournal } from '@/hooks/useJournal';
 
 interface RankingSheetProps {
   title: string;
   kind: CatalogKind;
-  groups: GameGroups;
+  counts: GameCounts;
   /** Called after `onClose`. */
   onSelect: (recordId: string) => void;
   onClose: () => void;
 }
 
-/** Lists every record of `groups`, by descending count. */
+/** Lists every record of `counts`, by descending count. */
 export function RankingSheet({
   title,
   kind,
-  groups,
+  counts,
   onSelect,
   onClose,
 }: RankingSheetProps): ReactElement {
   const records = getCatalogRecords(useJournal('teams', 'leagues', 'venues'), kind);
   const options = useMemo(
     () =>
-      rankRecords(records, groups).map(({ record, gameCount }) =>
+      rankRecords(records, counts).map(({ record, gameCount }) =>
         toCatalogOption(record, gameCount),
       ),
-    [groups, records],
+    [counts, records],
   );
 
   return (

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import type { GameFilter } from '@/domain/filterGames';
 import type { Stats } from '@/domain/stats/calculateStats';
-import { calculateTeamStats } from '@/domain/stats/teamStats';
+import { tallyGames } from '@/domain/stats/tallyGames';
 import { useJournal } from '@/hooks/useJournal';
 
 import { RankingSheet } from './RankingSheet';
@@ -22,14 +22,16 @@ export function RecordSection({ stats, onOpenHistory }: RecordSectionProps): Rea
   const { teams } = useJournal('teams');
   const [selectedTeamId, setSelectedTeamId] = useState<string | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { favoriteTeamStats, rankings } = stats;
+  const { games, favoriteTeamStats, rankings } = stats;
   const selectedTeam = selectedTeamId === null ? undefined : teams.get(selectedTeamId);
-  const items = selectedTeam
-    ? [
-        calculateTeamStats(rankings.team.groups, selectedTeam),
-        ...favoriteTeamStats.filter(({ team }) => team.id !== selectedTeamId),
-      ]
-    : favoriteTeamStats;
+  const selectedTeamStats = useMemo(
+    () => (selectedTeam ? tallyGames(games, [selectedTeam]).teamStats : []),
+    [games, selectedTeam],
+  );
+  const items = [
+    ...selectedTeamStats,
+    ...favoriteTeamStats.filter(({ team }) => team.id !== selectedTeamId),
+  ];
 
   return (
     <Section
@@ -49,7 +51,7 @@ export function RecordSection({ stats, onOpenHistory }: RecordSectionProps): Rea
         <RankingSheet
           title="See a team’s record"
           kind="team"
-          groups={rankings.team.groups}
+          counts={rankings.team.counts}
           onSelect={setSelectedTeamId}
           onClose={() => setIsSheetOpen(false)}
         />
