@@ -2,7 +2,7 @@ import { BYTES_PER_MEGABYTE, formatByteCount } from '@/domain/byteCounts';
 import { UserFacingError } from '@/domain/errors';
 import type { FileSystem } from '@/platform/FileSystem';
 
-export const MAX_MANIFEST_BYTE_COUNT = 100 * BYTES_PER_MEGABYTE;
+const MAX_MANIFEST_BYTE_COUNT = 100 * BYTES_PER_MEGABYTE;
 /** Room for zip headers, kept small so that a nearly full phone can still back up its records. */
 const RESERVED_BYTE_COUNT = 2 * BYTES_PER_MEGABYTE;
 

@@ -6,7 +6,7 @@ import { colors } from '@/theme';
 
 import { Monogram } from './Monogram';
 
-export const RESULT_LABELS = { win: 'Win', loss: 'Loss', draw: 'Draw' };
+const RESULT_LABELS = { win: 'Win', loss: 'Loss', draw: 'Draw' };
 
 const RESULT_COLORS = { win: colors.primary, loss: colors.error, draw: colors.textSecondary };
 

@@ -25,7 +25,7 @@ export function getTeamResult(game: Game, teamId: string): GameResult | null {
 }
 
 /** Returns the favourite team that played in `game`; of two, the one that the user ranks first. */
-export function getFavoriteTeam(teams: Journal['teams'], game: Game): Team | null {
+function getFavoriteTeam(teams: Journal['teams'], game: Game): Team | null {
   const homeTeam = teams.get(game.homeTeamId);
   const awayTeam = teams.get(game.awayTeamId);
   if (!homeTeam?.isFavorite) {

@@ -17,7 +17,7 @@ import { relocateGames, type UnsentGame } from './relocateGames';
 /** Bounds the disk space that copies take before their originals are removed. */
 const GAMES_PER_TRANSACTION = 50;
 
-export function listCollectionGames(journal: Journal, collectionId: string): Game[] {
+function listCollectionGames(journal: Journal, collectionId: string): Game[] {
   return [...journal.games.values()].filter(game => game.collectionId === collectionId);
 }
 
